@@ -1,5 +1,9 @@
 import { AppRegistry } from 'react-native';
 import { App } from './App';
 import { name as appName } from './app.json';
+import { bundledServer } from './src/config';
+import { createDevicePorts } from './src/services/device';
 
-AppRegistry.registerComponent(appName, () => App);
+const ports = createDevicePorts(bundledServer);
+
+AppRegistry.registerComponent(appName, () => () => <App ports={ports} />);
