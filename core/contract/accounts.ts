@@ -1,0 +1,70 @@
+import { z } from 'zod';
+import { MIN_PASSWORD_LENGTH } from '../rules/limits';
+import { emailSchema, emptySchema, idSchema, instantSchema, textSchema } from './fields';
+import { ROLES } from './route';
+import type { Route } from './route';
+
+export const themePrefSchema = z.enum(['system', 'light', 'dark']);
+export type ThemePref = z.infer<typeof themePrefSchema>;
+
+export const userSchema = z.object({
+  id: idSchema,
+  institutionId: idSchema,
+  email: z.string(),
+  emailConfirmed: z.boolean(),
+  role: z.enum(ROLES),
+  displayName: z.string(),
+  profilePhotoRef: idSchema.nullable(),
+  themePref: themePrefSchema,
+  deletionRequestedAt: instantSchema.nullable(),
+});
+export type User = z.infer<typeof userSchema>;
+
+export const sessionSchema = z.object({
+  accessToken: z.string(),
+  refreshToken: z.string(),
+  sessionSecret: z.string(),
+  user: userSchema,
+});
+export type Session = z.infer<typeof sessionSchema>;
+
+const passwordSchema = z.string().max(256, 'Use at most 256 characters');
+const newPasswordSchema = passwordSchema.min(
+  MIN_PASSWORD_LENGTH,
+  `Use at least ${MIN_PASSWORD_LENGTH} characters`,
+);
+const displayNameSchema = textSchema(100).trim();
+
+export const accountRoutes = {
+  register: {
+    method: 'POST',
+    path: '/auth/register',
+    access: 'public',
+    size: 'auth',
+    body: z.object({
+      email: emailSchema,
+      password: newPasswordSchema,
+      displayName: displayNameSchema.optional(),
+    }),
+    reply: sessionSchema,
+  },
+  login: {
+    method: 'POST',
+    path: '/auth/login',
+    access: 'public',
+    size: 'auth',
+    body: z.object({ email: emailSchema, password: passwordSchema.min(1, 'Enter your password') }),
+    reply: sessionSchema,
+  },
+  refresh: {
+    method: 'POST',
+    path: '/auth/refresh',
+    access: 'public',
+    size: 'auth',
+    body: z.object({ refreshToken: z.string() }),
+    reply: sessionSchema,
+  },
+  logout: { method: 'POST', path: '/auth/logout', access: ROLES, size: 'auth', reply: emptySchema },
+  me: { method: 'GET', path: '/me', access: ROLES, reply: userSchema },
+  requestDeletion: { method: 'POST', path: '/me/deletion', access: ROLES, reply: userSchema },
+} as const satisfies Record<string, Route>;

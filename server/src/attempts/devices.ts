@@ -1,0 +1,50 @@
+import type { Check } from '../../../core/rules/checks';
+import { toInstant } from '../database/columns';
+import type { Context } from '../services';
+
+export interface DeviceStanding {
+  /** It has been through Start, and needs no further checks. */
+  admitted: boolean;
+  passedAt: Record<Check, number | null>;
+}
+
+export async function deviceStanding(
+  { db }: Context,
+  attemptId: string,
+  deviceId: string,
+): Promise<DeviceStanding> {
+  const row = await db
+    .selectFrom('attemptDevices')
+    .selectAll()
+    .where('attemptId', '=', attemptId)
+    .where('deviceId', '=', deviceId)
+    .executeTakeFirst();
+  return {
+    admitted: Boolean(row?.admittedAt),
+    passedAt: {
+      camera: toInstant(row?.cameraPassedAt),
+      proctor: toInstant(row?.proctorPassedAt),
+      face: toInstant(row?.facePassedAt),
+    },
+  };
+}
+
+/** Returns false if the device had been admitted before. */
+export async function admitDevice(
+  { db, now }: Context,
+  attemptId: string,
+  deviceId: string,
+): Promise<boolean> {
+  const admittedAt = new Date(now);
+  const { numInsertedOrUpdatedRows } = await db
+    .insertInto('attemptDevices')
+    .values({ attemptId, deviceId, admittedAt })
+    .onConflict(conflict =>
+      conflict
+        .columns(['attemptId', 'deviceId'])
+        .doUpdateSet({ admittedAt })
+        .where('attemptDevices.admittedAt', 'is', null),
+    )
+    .executeTakeFirstOrThrow();
+  return Boolean(numInsertedOrUpdatedRows);
+}

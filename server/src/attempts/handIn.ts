@@ -1,0 +1,68 @@
+import type { ReplyOf, routes } from '../../../core/contract';
+import { EARLY_AUTO_SUBMIT_MS } from '../../../core/rules/limits';
+import { scheduleOf } from '../../../core/rules/schedule';
+import { readResult } from '../results/reading';
+import { scoreAttempt } from '../results/scoring';
+import type { Context } from '../services';
+import type { Call } from '../transport/handler';
+import { lockAttempt, timesOf, updateAttempt } from './attempts';
+import type { Attempt } from './attempts';
+import { raiseFlag } from './journal';
+import { receiveLogs, receiveRevisions } from './receive';
+
+interface HandIn {
+  auto: boolean;
+  submittedAt: number;
+  timeSpentSec?: Record<string, number>;
+}
+
+export async function submitAttempt(
+  call: Call<typeof routes.submit>,
+): Promise<ReplyOf<typeof routes.submit>> {
+  const { admissions, body, now } = call;
+  const attempt = await lockAttempt(call, call.params.attemptId);
+  const timeLeft = attempt.handedInAt ? 0 : (await endOf(call, attempt)) - now;
+  // Once time is up any phone may hand in, but only one that passed the checks may bring answers.
+  if (timeLeft > 0 || body.responses.length > 0) {
+    await admissions.require(call, attempt.id, body.deviceId);
+  }
+  const receipts = await receiveRevisions(call, attempt, body);
+
+  const carriesOn = body.auto && timeLeft > EARLY_AUTO_SUBMIT_MS;
+  const closesNow = !carriesOn && !attempt.handedInAt;
+  await receiveLogs(
+    call,
+    attempt.id,
+    body.logs.filter(({ event }) => closesNow || event !== 'submit'),
+  );
+  if (carriesOn) {
+    await raiseFlag(call, attempt.id, 'clock_jump');
+    return { receipts, result: null };
+  }
+  return { receipts, result: await readResult(call, await handIn(call, attempt, body)) };
+}
+
+/** Closes and scores a locked attempt. Only the first hand-in changes anything. */
+export async function handIn(
+  context: Context,
+  attempt: Attempt,
+  { auto, submittedAt, timeSpentSec = {} }: HandIn,
+): Promise<Attempt> {
+  if (attempt.handedInAt) {
+    return attempt;
+  }
+  const claimed = Math.max(submittedAt, timesOf(attempt).startedAt);
+  const closed = await updateAttempt(context, attempt, {
+    state: auto ? 'auto_submitted' : 'submitted',
+    submittedAt: new Date(Math.min(claimed, context.now, await endOf(context, attempt))),
+    handedInAt: new Date(context.now),
+    timeSpentSec: JSON.stringify(timeSpentSec),
+  });
+  await scoreAttempt(context, closed);
+  return closed;
+}
+
+async function endOf({ papers, db }: Context, attempt: Attempt): Promise<number> {
+  const times = timesOf(attempt);
+  return scheduleOf(await papers.ofStartedTest(db, attempt.testId), times).endsAt;
+}

@@ -1,0 +1,71 @@
+import type { FlagKind, LogEntry, Receipt } from '../../../core/contract';
+import { takeIn } from '../../../core/rules/intake';
+import { newestByQuestion } from '../../../core/rules/revisions';
+import type { Arrival, ReceivedRevision } from '../../../core/rules/revisions';
+import type { Context } from '../services';
+import { timesOf } from './attempts';
+import type { Attempt } from './attempts';
+import { logEvents, raiseFlag } from './journal';
+import { loadRevisions, storeRevisions } from './responses';
+
+const FLAG_BY_ARRIVAL: Partial<Record<Arrival, FlagKind>> = {
+  late: 'late_answers',
+  after_hand_in: 'answers_after_hand_in',
+};
+
+/** Stores a batch in whatever state the attempt is, and flags what came out of time. Needs its lock. */
+export async function receiveRevisions(
+  context: Context,
+  attempt: Attempt,
+  { deviceId, responses }: { deviceId: string; responses: { id: string }[] },
+): Promise<Receipt[]> {
+  const { receipts, accepted, aheadOfSchedule } = takeIn(responses, {
+    ...timesOf(attempt),
+    paper: await context.papers.ofStartedTest(context.db, attempt.testId),
+    deviceId,
+    handedIn: attempt.handedInAt !== null,
+    receivedAt: context.now,
+  });
+  const news = await withoutStaleLatecomers(context, attempt.id, accepted);
+  await storeRevisions(context, attempt.id, news);
+
+  const flags = new Set(news.flatMap(({ arrival }) => FLAG_BY_ARRIVAL[arrival] ?? []));
+  if (aheadOfSchedule) {
+    flags.add('clock_jump');
+  }
+  for (const flag of flags) {
+    await raiseFlag(context, attempt.id, flag);
+  }
+  return receipts;
+}
+
+export async function receiveLogs(
+  context: Context,
+  attemptId: string,
+  logs: LogEntry[],
+): Promise<void> {
+  const events = logs.flatMap(({ event, ...entry }) =>
+    event === 'clock_jump' ? [] : { ...entry, event },
+  );
+  await logEvents(context, attemptId, events);
+  if (events.length < logs.length) {
+    await raiseFlag(context, attemptId, 'clock_jump');
+  }
+}
+
+/** A repeat, or a revision that another has replaced, is no cause for a flag. */
+async function withoutStaleLatecomers(
+  context: Context,
+  attemptId: string,
+  arrivals: ReceivedRevision[],
+): Promise<ReceivedRevision[]> {
+  const isOnTime = (revision: ReceivedRevision): boolean => revision.arrival === 'on_time';
+  if (arrivals.every(isOnTime)) {
+    return arrivals;
+  }
+  // Of two copies of one revision the earlier in this list wins, which is the stored one.
+  const newest = newestByQuestion([...(await loadRevisions(context, attemptId)), ...arrivals]);
+  return arrivals.filter(
+    revision => isOnTime(revision) || newest.get(revision.questionId) === revision,
+  );
+}

@@ -1,0 +1,42 @@
+import type { ReplyOf, routes } from '../../../core/contract';
+import { takeIn } from '../../../core/rules/intake';
+import { scoreAttempt } from '../results/scoring';
+import { inTransaction } from '../services';
+import { requireLiveSession } from '../sessions/authenticate';
+import type { Call } from '../transport/handler';
+import { lockAttempt } from './attempts';
+import { receiveRevisions } from './receive';
+import { storeIfRunning } from './responses';
+
+type SaveCall = Call<typeof routes.saveResponses>;
+type Saved = ReplyOf<typeof routes.saveResponses>;
+
+export async function saveResponses(call: SaveCall): Promise<Saved> {
+  const { admissions, papers, db, params, body, now } = call;
+  const { deviceId } = body;
+  const { testId, ...times } = await admissions.require(call, params.attemptId, deviceId);
+  const paper = await papers.ofStartedTest(db, testId);
+  const { receipts, accepted, aheadOfSchedule } = takeIn(body.responses, {
+    ...times,
+    paper,
+    deviceId,
+    handedIn: false,
+    receivedAt: now,
+  });
+
+  const isRoutine = !aheadOfSchedule && accepted.every(({ arrival }) => arrival === 'on_time');
+  if (isRoutine && (await storeIfRunning(call, params.attemptId, accepted))) {
+    return { receipts, handedIn: false };
+  }
+  return inTransaction(call, saveUnderLock);
+}
+
+async function saveUnderLock(call: SaveCall): Promise<Saved> {
+  await requireLiveSession(call, call.caller);
+  const attempt = await lockAttempt(call, call.params.attemptId);
+  const receipts = await receiveRevisions(call, attempt, call.body);
+  if (attempt.state !== 'in_progress') {
+    await scoreAttempt(call, attempt);
+  }
+  return { receipts, handedIn: attempt.handedInAt !== null };
+}

@@ -1,0 +1,81 @@
+import { ApiError } from '../../../core/contract';
+import type { KeyedPaper, Paper, StartedAttempt, routes } from '../../../core/contract';
+import { outstandingChecks, requiredChecks } from '../../../core/rules/checks';
+import { newestByQuestion } from '../../../core/rules/revisions';
+import { deadlineFor } from '../../../core/rules/schedule';
+import type { Secrets } from '../secrets';
+import type { Call } from '../transport/handler';
+import { lockAttempt, requireEnterable, timesOf, updateAttempt } from './attempts';
+import type { Attempt } from './attempts';
+import { admitDevice, deviceStanding } from './devices';
+import { raiseFlag } from './journal';
+import { loadRevisions } from './responses';
+
+type StartCall = Call<typeof routes.start>;
+type Started = Omit<StartedAttempt, 'paper'> & { testId: string };
+
+export async function startAttempt(call: StartCall): Promise<Started> {
+  const { now, params, body } = call;
+  const { attemptId } = params;
+  const attempt = await lockAttempt(call, attemptId);
+  const { testId } = attempt;
+  requireEnterable(attempt, now);
+  await requireChecks(call, attempt);
+  const isNewDevice = await admitDevice(call, attemptId, body.deviceId);
+
+  if (attempt.startedAt) {
+    if (isNewDevice) {
+      await raiseFlag(call, attemptId, 'second_device');
+    }
+    const responses = [...newestByQuestion(await loadRevisions(call, attemptId)).values()];
+    return { attemptId, testId, ...timesOf(attempt), responses };
+  }
+
+  const started = await updateAttempt(call, attempt, {
+    state: 'in_progress',
+    startedAt: new Date(now),
+    deadline: new Date(deadlineFor(attempt.test, now)),
+    lastContactAt: new Date(now),
+  });
+  return { attemptId, testId, ...timesOf(started), responses: [] };
+}
+
+export async function attachPaper(
+  call: StartCall,
+  { testId, ...started }: Started,
+): Promise<StartedAttempt> {
+  const { admissions, papers, db, secrets, body } = call;
+  const { attemptId, startedAt, deadline } = started;
+  admissions.remember(call, attemptId, body.deviceId, { testId, startedAt, deadline });
+  return { ...started, paper: shuffleTokens(await papers.ofStartedTest(db, testId), secrets) };
+}
+
+async function requireChecks(call: StartCall, { id, test }: Attempt): Promise<void> {
+  if (requiredChecks(test).length === 0) {
+    return;
+  }
+  const { admitted, passedAt } = await deviceStanding(call, id, call.body.deviceId);
+  const outstanding = outstandingChecks(test, passedAt, call.now);
+  if (!admitted && outstanding.length > 0) {
+    throw new ApiError('checks_required', 'Complete the pre-test checks on this device first.', {
+      outstanding,
+    });
+  }
+}
+
+/** Authors list tokens in the order of their slots. The reply's schema drops the keys themselves. */
+function shuffleTokens(paper: KeyedPaper, secrets: Secrets): Paper {
+  const place = (token: { id: string }): Buffer => secrets.digest('token order', token.id);
+  const sections = paper.sections.map(section => ({
+    ...section,
+    questions: section.questions.map(question =>
+      question.type === 'drag'
+        ? {
+            ...question,
+            tokens: question.tokens.toSorted((left, right) => place(left).compare(place(right))),
+          }
+        : question,
+    ),
+  }));
+  return { ...paper, sections };
+}

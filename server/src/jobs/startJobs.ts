@@ -1,0 +1,38 @@
+import { parseCronItems, run } from 'graphile-worker';
+import type { Runner } from 'graphile-worker';
+import { closeAbandonedAttempts } from '../attempts/abandoned';
+import { MAIL_TASK, deliverMail } from '../mail/outbox';
+import { contextNow } from '../services';
+import type { Services } from '../services';
+import { forgetExpiredSessions } from '../sessions/sessions';
+import { forgetOldOperations } from '../transport/onceOnly';
+import { jobLogger } from './jobLogger';
+
+/** Every process may run this: the queue in PostgreSQL gives each job to one of them. */
+export async function startJobs(services: Services): Promise<Runner> {
+  const runner = await run({
+    pgPool: services.pool,
+    logger: jobLogger(services.logger),
+    concurrency: 3,
+    noHandleSignals: true,
+    taskList: {
+      [MAIL_TASK]: payload => deliverMail(services, payload),
+      close_abandoned: () => closeAbandonedAttempts(contextNow(services)),
+      async tidy() {
+        await forgetOldOperations(contextNow(services));
+        await forgetExpiredSessions(contextNow(services));
+      },
+    },
+    parsedCronItems: parseCronItems([
+      {
+        task: 'close_abandoned',
+        match: '* * * * *',
+        options: { jobKey: 'close_abandoned', backfillPeriod: 0 },
+      },
+      { task: 'tidy', match: '17 * * * *', options: { jobKey: 'tidy', backfillPeriod: 0 } },
+    ]),
+  });
+  // Deadlines may have passed while no server was running.
+  await runner.addJob('close_abandoned', {}, { jobKey: 'close_abandoned' });
+  return runner;
+}

@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import type { Context, Services } from '../services';
+import type { Mail } from './mailer';
+
+export const MAIL_TASK = 'send_mail';
+
+/** Names the user and not the address, so that an erased account leaves none in the queue. */
+interface QueuedMail extends Omit<Mail, 'to'> {
+  userId: string;
+}
+
+/** Joins the caller's transaction: the mail goes out only if that commits. */
+export async function queueMail({ db, secrets }: Context, mail: QueuedMail): Promise<void> {
+  const payload = JSON.stringify({ sealed: (await secrets.seal('mail', mail)).toString('base64') });
+  await sql`select graphile_worker.add_job(${MAIL_TASK}, ${payload}::json, max_attempts => 12)`.execute(
+    db,
+  );
+}
+
+export async function deliverMail(
+  { db, secrets, mailer }: Services,
+  payload: unknown,
+): Promise<void> {
+  const { sealed } = payload as { sealed: string };
+  const { userId, ...mail } = await secrets.open<QueuedMail>('mail', Buffer.from(sealed, 'base64'));
+  const user = await db
+    .selectFrom('users')
+    .select('email')
+    .where('id', '=', userId)
+    .executeTakeFirst();
+  if (user) {
+    await mailer.send({ ...mail, to: user.email });
+  }
+}

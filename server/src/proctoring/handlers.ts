@@ -1,0 +1,3 @@
+import type { Handler } from '../transport/handler';
+
+export const proctoringHandlers: Handler[] = [];

@@ -1,0 +1,3 @@
+export function AdminTestsScreen(): null {
+  return null;
+}

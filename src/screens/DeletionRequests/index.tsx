@@ -1,0 +1,3 @@
+export function DeletionRequestsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function MyTestsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function PreTestChecksScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProctorEntryScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function ProctoredTestsScreen(): null {
+  return null;
+}

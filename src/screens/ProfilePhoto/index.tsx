@@ -1,0 +1,3 @@
+export function ProfilePhotoScreen(): null {
+  return null;
+}

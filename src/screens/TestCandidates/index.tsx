@@ -1,0 +1,3 @@
+export function TestCandidatesScreen(): null {
+  return null;
+}

@@ -1,0 +1,8 @@
+const FIRST_RETRY_MS = 1000;
+const LONGEST_RETRY_MS = 15_000;
+
+/** Jittered, so that a hall that lost the network together does not come back together. */
+export function retryDelayMs(failures: number): number {
+  const ceiling = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
+  return ceiling * (0.5 + Math.random() / 2);
+}

@@ -1,0 +1,64 @@
+import { createStore } from 'zustand/vanilla';
+import type { Session, User } from '../../core/contract';
+import type { KeystorePort } from './ports';
+
+/** Who is signed in, mirrored to the keystore. */
+export class SessionKeeper {
+  readonly state = createStore<{ session: Session | null; expired: boolean }>(() => ({
+    session: null,
+    expired: false,
+  }));
+  private lastWrite: Promise<void> = Promise.resolve();
+
+  constructor(private readonly keystore: KeystorePort) {}
+
+  get current(): Session | null {
+    return this.state.getState().session;
+  }
+
+  async restore(): Promise<void> {
+    const stored = await this.keystore.read();
+    this.state.setState({ session: stored ? (JSON.parse(stored) as Session) : null });
+  }
+
+  /** Stored before it is used: a refresh token older than a used one would revoke the session. */
+  begin(session: Session): Promise<void> {
+    return this.inTurn(() => this.save(session));
+  }
+
+  /** Does nothing if that session has ended meanwhile. */
+  renew(session: Session): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.current?.sessionSecret === session.sessionSecret) {
+        await this.save(session);
+      }
+    });
+  }
+
+  updateUser(user: User): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.current?.user.id === user.id) {
+        await this.save({ ...this.current, user });
+      }
+    });
+  }
+
+  end(reason: 'signed_out' | 'expired'): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.current) {
+        await this.keystore.clear();
+        this.state.setState({ session: null, expired: reason === 'expired' });
+      }
+    });
+  }
+
+  private async save(session: Session): Promise<void> {
+    await this.keystore.write(JSON.stringify(session));
+    this.state.setState({ session, expired: false });
+  }
+
+  private inTurn(write: () => Promise<void>): Promise<void> {
+    this.lastWrite = this.lastWrite.then(write, write);
+    return this.lastWrite;
+  }
+}
