@@ -1,0 +1,31 @@
+import { alignFace } from './alignFace';
+import type { Picture } from './decodePhoto';
+import { detectFaces } from './detectFaces';
+import type { Square } from './geometry';
+import type { FaceModels } from './loadModels';
+
+interface CentralFace {
+  crop: Square;
+  hasCompany: boolean;
+}
+
+/** Up to this share of the central face's width, a face is a bystander, as in any exam hall. */
+const BYSTANDER_SIZE = 0.5;
+
+/** A box counts as a face only when both the detector and the mesh see one in it. */
+export function findCentralFace(
+  { detector, mesh }: FaceModels,
+  picture: Picture,
+): CentralFace | undefined {
+  const boxes = detectFaces(detector, picture);
+  for (const [index, box] of boxes.entries()) {
+    const crop = alignFace(mesh, picture, box);
+    if (crop) {
+      const hasCompany = boxes
+        .slice(index + 1)
+        .some(other => other.side > box.side * BYSTANDER_SIZE && alignFace(mesh, picture, other));
+      return { crop, hasCompany };
+    }
+  }
+  return undefined;
+}
