@@ -1,4 +1,4 @@
-import { type Tensor4D, tensor4d } from '@tensorflow/tfjs-core';
+import { add, avgPool, image, mul, type Tensor4D, tensor4d } from '@tensorflow/tfjs-core';
 import { CHANNELS, type Picture } from './decodePhoto';
 import { type Square, toPicture } from './geometry';
 
@@ -7,55 +7,30 @@ export interface ModelInput {
   size: number;
   black: number;
   white: number;
+  /** Average the pixels of a large square instead of skipping some: slower, but less noisy. */
+  antialias: boolean;
 }
 
-/** Adds the colour at (x, y), blended from its four nearest pixels. Outside the picture is black. */
-function addColour(
-  sums: Float32Array,
-  offset: number,
-  { pixels, width, height }: Picture,
-  x: number,
-  y: number,
-): void {
-  const left = Math.floor(x - 0.5);
-  const top = Math.floor(y - 0.5);
-  for (let row = Math.max(top, 0); row < Math.min(top + 2, height); row++) {
-    for (let column = Math.max(left, 0); column < Math.min(left + 2, width); column++) {
-      const weight = (1 - Math.abs(column + 0.5 - x)) * (1 - Math.abs(row + 0.5 - y));
-      const source = (row * width + column) * CHANNELS;
-      for (let channel = 0; channel < CHANNELS; channel++) {
-        sums[offset + channel] =
-          (sums[offset + channel] ?? 0) + weight * (pixels[source + channel] ?? 0);
-      }
-    }
-  }
-}
-
-/** Cuts a square out of the picture and levels it, as a batch of one for a model. */
+/** Cuts a square out of the picture and levels it, as a batch of one. Call it inside `tidy`. */
 export function cropSquare(
-  picture: Picture,
+  { pixels, width, height }: Picture,
   square: Square,
-  { size, black, white }: ModelInput,
+  { size, black, white, antialias }: ModelInput,
 ): Tensor4D {
-  // A selfie's face shrinks severalfold, and one sample a pixel would keep all the sensor's noise.
-  const samplesAcross = Math.max(1, Math.floor(square.side / size));
+  const samplesAcross = antialias ? Math.ceil(square.side / size) : 1;
   const gridSize = size * samplesAcross;
-  const origin = toPicture(square, { x: 0.5 / gridSize, y: 0.5 / gridSize });
   const stepX = (Math.cos(square.angle) * square.side) / gridSize;
   const stepY = (Math.sin(square.angle) * square.side) / gridSize;
-
-  const values = new Float32Array(size * size * CHANNELS);
-  for (let row = 0; row < gridSize; row++) {
-    for (let column = 0; column < gridSize; column++) {
-      const pixel = Math.floor(row / samplesAcross) * size + Math.floor(column / samplesAcross);
-      const x = origin.x + column * stepX - row * stepY;
-      const y = origin.y + column * stepY + row * stepX;
-      addColour(values, pixel * CHANNELS, picture, x, y);
-    }
-  }
-  const gain = (white - black) / (255 * samplesAcross ** 2);
-  return tensor4d(
-    values.map(sum => black + sum * gain),
-    [1, size, size, CHANNELS],
+  // `transform` counts from the first pixel's centre, and a Point from its corner.
+  const first = toPicture(square, { x: 0.5 / gridSize, y: 0.5 / gridSize });
+  const samples = image.transform(
+    tensor4d(new Float32Array(pixels), [1, height, width, CHANNELS]),
+    [[stepX, -stepY, first.x - 0.5, stepY, stepX, first.y - 0.5, 0, 0]],
+    'bilinear',
+    'constant',
+    0,
+    [gridSize, gridSize],
   );
+  const crop = avgPool(samples, samplesAcross, samplesAcross, 'valid');
+  return add(mul(crop, (white - black) / 255), black);
 }
