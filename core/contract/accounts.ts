@@ -4,6 +4,8 @@ import { emailSchema, emptySchema, idSchema, instantSchema, textSchema } from '.
 import { ROLES } from './route';
 import type { Route } from './route';
 
+export const MAX_NAME_LENGTH = 100;
+
 export const themePrefSchema = z.enum(['system', 'light', 'dark']);
 export type ThemePref = z.infer<typeof themePrefSchema>;
 
@@ -33,7 +35,7 @@ const newPasswordSchema = passwordSchema.min(
   MIN_PASSWORD_LENGTH,
   `Use at least ${MIN_PASSWORD_LENGTH} characters`,
 );
-const displayNameSchema = textSchema(100).trim();
+const displayNameSchema = textSchema(MAX_NAME_LENGTH).trim();
 
 export const accountRoutes = {
   register: {

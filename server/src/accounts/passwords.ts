@@ -10,6 +10,14 @@ export function hashPassword(password: string): Promise<string> {
   return hash(canonical(password), COST);
 }
 
-export function isPassword(passwordHash: string, password: string): Promise<boolean> {
-  return verify(passwordHash, canonical(password));
+/** With no hash it takes just as long, so that the time taken reveals no account. */
+export async function isPassword(
+  passwordHash: string | null | undefined,
+  password: string,
+): Promise<boolean> {
+  if (passwordHash) {
+    return verify(passwordHash, canonical(password));
+  }
+  await hashPassword(password);
+  return false;
 }
