@@ -4,7 +4,7 @@ import { cropSquare, type ModelInput } from './cropSquare';
 import type { Picture } from './decodePhoto';
 import { centroid, fitSquare, type Point, type Square, toPicture } from './geometry';
 
-const INPUT: ModelInput = { size: 192, black: 0, white: 1, antialias: false };
+const INPUT: ModelInput = { size: 192, black: 0, white: 1 };
 const PRESENCE_OUTPUT = 'Identity_1';
 const MESH_OUTPUT = 'Identity_2';
 const MARGIN = 1.5;

@@ -8,7 +8,6 @@ export interface Picture {
   height: number;
 }
 
-export const CHANNELS = 3;
 const MAX_BYTES = 10 * 1024 * 1024;
 const MAX_PIXELS = 4096 * 4096;
 const LONGEST_SIDE = 640;
@@ -47,7 +46,7 @@ export async function decodePhoto(photo: Uint8Array): Promise<Picture | { proble
 
 /** Built from bare pixels, so nothing else in the upload can survive. */
 export function encodeJpeg({ pixels, width, height }: Picture): Promise<Buffer> {
-  return sharp(pixels, { raw: { width, height, channels: CHANNELS } })
+  return sharp(pixels, { raw: { width, height, channels: 3 } })
     .jpeg({ quality: JPEG_QUALITY })
     .toBuffer();
 }

@@ -12,7 +12,7 @@ interface Detection {
   rightEye: Point;
 }
 
-const INPUT: ModelInput = { size: 256, black: -1, white: 1, antialias: false };
+const INPUT: ModelInput = { size: 256, black: -1, white: 1 };
 const CONFIDENCE_OUTPUTS = ['Identity', 'Identity_1'];
 const BOX_OUTPUTS = ['Identity_2', 'Identity_3'];
 /** Where each value lies among an anchor's outputs. */

@@ -5,7 +5,7 @@ import type { Picture } from './decodePhoto';
 import { packEmbedding } from './embedding';
 import type { Square } from './geometry';
 
-const INPUT: ModelInput = { size: 112, black: -127.5 / 128, white: 127.5 / 128, antialias: true };
+const INPUT: ModelInput = { size: 112, black: -127.5 / 128, white: 127.5 / 128 };
 const WIDTH_AXIS = 2;
 
 /** Averages the face with its mirror image, so it doesn't matter whether a front camera mirrors. */
