@@ -8,6 +8,7 @@ export interface Login {
 }
 
 export const DEV_PASSWORD = 'quill-and-ink';
+export const DEV_PROCTOR_CODE = 'HAWK42';
 
 export const logins: Login[] = [
   {

@@ -1,6 +1,7 @@
 import fastify from 'fastify';
 import type { FastifyInstance, FastifyServerOptions } from 'fastify';
 import { handlers } from './handlers';
+import { mountHealthChecks } from './health';
 import type { Services } from './services';
 import { mountTransport, refusePlainly } from './transport/transport';
 
@@ -12,6 +13,7 @@ export function createApp(
     trustProxy,
     frameworkErrors: (_error, _request, reply) => refusePlainly(reply, 'decrypt_failed'),
   });
+  mountHealthChecks(app, services.pool);
   mountTransport(app, services, handlers);
   return app;
 }

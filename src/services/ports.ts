@@ -64,6 +64,8 @@ export interface TimePort {
   monotonic(): number;
   /** Returns a function that cancels the timer. */
   after(delayMs: number, run: () => void): () => void;
+  /** From 0 up to 1, for spreading timers apart. */
+  jitter(): number;
 }
 
 export interface NetworkPort {

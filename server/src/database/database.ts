@@ -34,6 +34,9 @@ export function createPool(url: string, logger: Logger, size: number = 10): Pool
     types: parsers,
     connectionTimeoutMillis: 10_000,
     keepAlive: true,
+    keepAliveInitialDelayMillis: 10_000,
+    // A server that vanishes mid-transaction must not keep an attempt locked.
+    idle_in_transaction_session_timeout: 30_000,
   });
   // A dropped connection emits an error, idle or in use, and an unheard one would end the process.
   pool.on('error', error => logger.warn({ err: error }, 'Lost an idle database connection'));

@@ -8,6 +8,14 @@ import { forgetExpiredSessions } from '../sessions/sessions';
 import { forgetOldOperations } from '../transport/onceOnly';
 import { jobLogger } from './jobLogger';
 
+/** A worker exits if the database drops out as it finishes a job; by default the rest then stop too. */
+const replaceLostWorkers: GraphileConfig.Plugin = {
+  name: 'ReplaceLostWorkers',
+  worker: {
+    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
+  },
+};
+
 /** Every process may run this: the queue in PostgreSQL gives each job to one of them. */
 export async function startJobs(services: Services): Promise<Runner> {
   const runner = await run({
@@ -15,6 +23,7 @@ export async function startJobs(services: Services): Promise<Runner> {
     logger: jobLogger(services.logger),
     concurrency: 3,
     noHandleSignals: true,
+    preset: { plugins: [replaceLostWorkers] },
     taskList: {
       [MAIL_TASK]: payload => deliverMail(services, payload),
       close_abandoned: () => closeAbandonedAttempts(contextNow(services)),

@@ -21,6 +21,9 @@ import type { OpenedRequest } from './dispatch';
 import type { Handler } from './handler';
 import { nodeCipher } from './nodeCrypto';
 
+/** For each route apart, so that a rush to sign in cannot crowd out saves. */
+const MOST_UNDER_WAY = 500;
+
 /** The only place where the API meets HTTP. Handlers never see a request or a reply. */
 export function mountTransport(
   app: FastifyInstance,
@@ -31,12 +34,19 @@ export function mountTransport(
   app.addContentTypeParser('*', { parseAs: 'string' }, (_request, text, done) => done(null, text));
 
   for (const handler of handlers) {
+    let underWay = 0;
     app.route({
       method: handler.route.method,
       url: handler.route.path,
       bodyLimit: sizeLimitOf(handler.route),
       exposeHeadRoute: false,
-      handler: (request, reply) => exchange(services, handler, request, reply),
+      async handler(request, reply) {
+        if (underWay >= MOST_UNDER_WAY) {
+          return refusePlainly(reply, 'overloaded');
+        }
+        underWay += 1;
+        return exchange(services, handler, request, reply).finally(() => (underWay -= 1));
+      },
     });
   }
   app.setNotFoundHandler((request, reply) => exchange(services, undefined, request, reply));

@@ -86,7 +86,7 @@ export class Courier {
     this.sending = false;
     if (this.deliveries.next()) {
       const pause = state.getState().handIn ? 0 : GATHER_MS;
-      this.plan(this.failures > 0 ? retryDelayMs(this.failures) : pause);
+      this.plan(this.failures > 0 ? retryDelayMs(this.failures, this.time.jitter()) : pause);
     }
   }
 }

@@ -1,0 +1,135 @@
+import { MINUTE_MS } from '../../core/rules/limits';
+import { section } from '../../dev/seed/questions';
+import { stageOf } from '../../src/services/attempt/selectors';
+import { beginExam, exam, room } from './fixture';
+
+const HOUR_MS = 60 * MINUTE_MS;
+const { mcq, short, fill } = exam.questions;
+
+test.each([HOUR_MS, -HOUR_MS])(
+  'a clock moved by %d ms with the app in front changes nothing but is flagged',
+  async error => {
+    const { phone, attemptId, timeLeft } = await beginExam();
+    phone.setConnected(false);
+    phone.clockError = error;
+    await room.time.pass(MINUTE_MS);
+    expect(timeLeft()).toBe(29 * MINUTE_MS);
+
+    phone.kill();
+    await room.time.pass(MINUTE_MS);
+    await phone.launch();
+    expect(timeLeft()).toBe(28 * MINUTE_MS);
+
+    await room.time.pass(0);
+    phone.setConnected(true);
+    await room.time.pass(0);
+    expect((await room.recordOf(attemptId)).flags).toEqual(['clock_jump']);
+  },
+);
+
+test('a clock set back while the app is closed never shows more time, and the server takes back the rest', async () => {
+  const { phone, attemptId, timeLeft } = await beginExam();
+  phone.setConnected(false);
+  await room.time.pass(10 * MINUTE_MS + 999);
+  const lastShown = timeLeft();
+  phone.kill();
+  phone.clockError = -HOUR_MS;
+  await room.time.pass(5 * MINUTE_MS);
+
+  await phone.launch();
+  expect(timeLeft()).toBeLessThanOrEqual(lastShown);
+
+  await room.time.pass(0);
+  phone.setConnected(true);
+  await room.time.pass(0);
+  expect(timeLeft()).toBe(lastShown - 5 * MINUTE_MS);
+  expect((await room.recordOf(attemptId)).flags).toEqual(['clock_jump']);
+});
+
+test('an exam cut short by a clock set forward resumes on reconnecting', async () => {
+  const { phone, sitting, attemptId, timeLeft } = await beginExam();
+  phone.setConnected(false);
+  sitting().answer(short.id, 'Hz');
+  await room.time.pass(10 * MINUTE_MS);
+  phone.kill();
+  phone.clockError = HOUR_MS;
+  await phone.launch();
+  await room.time.pass(0);
+  expect(stageOf(sitting().state.getState())).toBe('handing_in');
+
+  phone.setConnected(true);
+  await room.time.pass(MINUTE_MS);
+  sitting().answer(mcq.id, mcq.answerKey);
+  await room.time.pass(0);
+
+  expect(timeLeft()).toBe(19 * MINUTE_MS);
+  expect(phone.held).toEqual({ wakeLock: true, foregroundService: true });
+  expect(await room.recordOf(attemptId)).toMatchObject({
+    state: 'in_progress',
+    score: undefined,
+    flags: ['clock_jump'],
+    events: ['reconnect'],
+    answers: { [short.id]: 'Hz', [mcq.id]: mcq.answerKey },
+  });
+});
+
+test('a phone that is two hours off gets its full time and no flag', async () => {
+  const { user, attemptId } = await room.assign({ sections: exam.sections });
+  const phone = await room.phoneOf(user);
+  phone.clockError = 2 * HOUR_MS;
+  await phone.launch();
+
+  const sitting = await phone.desk.start(attemptId);
+  await room.time.pass(30 * MINUTE_MS - 1);
+  expect(stageOf(sitting.state.getState())).toBe('answering');
+  await room.time.pass(1);
+
+  expect(await room.recordOf(attemptId)).toMatchObject({ state: 'auto_submitted', flags: [] });
+});
+
+test('time asleep in the background counts on the timer, and not as time on the question', async () => {
+  const { phone, sitting, attemptId, timeLeft } = await beginExam();
+  phone.setConnected(false);
+  await room.time.pass(20_000);
+  await phone.sleepFor(5 * MINUTE_MS);
+  sitting().goTo(short.id);
+  await room.time.pass(40_000);
+  expect(timeLeft()).toBe(24 * MINUTE_MS);
+
+  phone.setConnected(true);
+  sitting().submit();
+  await room.time.pass(0);
+
+  expect(sitting().state.getState().result?.secondsPerQuestion).toEqual([20, 0, 40, 0, 0, 0, 0]);
+  expect(await room.recordOf(attemptId)).toMatchObject({
+    flags: [],
+    events: ['app_background', 'reconnect', 'submit'],
+  });
+});
+
+test('timed sections take turns, keep the last character, and end the test when none is left', async () => {
+  const { sitting, attemptId } = await beginExam({
+    kind: 'sectional',
+    sections: [section('Units', [short], 1), section('Laws', [fill], 2)],
+  });
+  sitting().goTo(fill.id);
+  sitting().answer(fill.id, ['too', 'early']);
+  expect(sitting().state.getState().currentQuestionId).toBe(short.id);
+  expect(sitting().state.getState().answers).toEqual({});
+
+  await room.time.pass(MINUTE_MS - 1);
+  sitting().answer(short.id, 'Hz');
+  await room.time.pass(1);
+  sitting().answer(short.id, 'Hz, too late');
+  expect(sitting().state.getState().currentQuestionId).toBe(fill.id);
+
+  await room.time.pass(2 * MINUTE_MS - 1);
+  sitting().answer(fill.id, fill.answerKey);
+  await room.time.pass(1);
+
+  expect(await room.recordOf(attemptId)).toMatchObject({
+    state: 'auto_submitted',
+    score: 8,
+    flags: [],
+  });
+});
