@@ -1,0 +1,3 @@
+<resources>
+    <color name="page">#0D112B</color>
+</resources>
