@@ -44,10 +44,20 @@ describe('the real model', () => {
   it.each([
     ['mirrored', image => image.flop()],
     ['tilted', image => image.rotate(25)],
+    ['soft', image => image.blur(3)],
     ['dim', image => image.linear(0.4)],
   ])('passes a %s capture', async (_, alter) => {
     const capture = await alter(sharp(await samePersonPhoto())).toBuffer();
     expect(await scoreOf(capture)).toBeGreaterThan(FACE_PASS_SCORE);
+  });
+
+  it.each([
+    ['blurred', image => image.blur(12)],
+    ['upside down', image => image.rotate(180)],
+    ['unlit', image => image.linear(0.06)],
+  ])('makes no match from a face that is %s', async (_, alter) => {
+    const capture = await alter(sharp(await profilePhoto())).toBuffer();
+    expect(await matcher.read(capture)).toEqual({ problem: 'no_face' });
   });
 
   it('ignores someone far behind the candidate', async () => {

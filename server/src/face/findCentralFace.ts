@@ -2,6 +2,7 @@ import { alignFace } from './alignFace';
 import type { Picture } from './decodePhoto';
 import { detectFaces } from './detectFaces';
 import type { Square } from './geometry';
+import { isClear } from './isClear';
 import type { FaceModels } from './loadModels';
 
 interface CentralFace {
@@ -12,7 +13,7 @@ interface CentralFace {
 /** Up to this share of the central face's width, a face is a bystander, as in any exam hall. */
 const BYSTANDER_SIZE = 0.5;
 
-/** A box counts as a face only when both the detector and the mesh see one in it. */
+/** The most central face that both the detector and the mesh see, unless it is too unclear. */
 export function findCentralFace(
   { detector, mesh }: FaceModels,
   picture: Picture,
@@ -24,7 +25,7 @@ export function findCentralFace(
       const hasCompany = boxes
         .slice(index + 1)
         .some(other => other.side > box.side * BYSTANDER_SIZE && alignFace(mesh, picture, other));
-      return { crop, hasCompany };
+      return isClear(picture, crop) ? { crop, hasCompany } : undefined;
     }
   }
   return undefined;
