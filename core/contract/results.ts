@@ -22,9 +22,12 @@ export const resultSchema = z.object({
     z.object({
       sectionId: idSchema,
       name: z.string(),
+      questionCount: z.int(),
       score: z.number(),
       total: z.number(),
+      attempted: z.int(),
       accuracyPct: z.number(),
+      pendingMarks: z.number(),
     }),
   ),
   /** In the paper's order. */
@@ -34,6 +37,7 @@ export const resultSchema = z.object({
   pendingMarks: z.number(),
 });
 export type Result = z.infer<typeof resultSchema>;
+export type SectionScore = Result['sectionScores'][number];
 
 export const resultRoutes = {
   result: {

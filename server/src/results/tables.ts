@@ -1,3 +1,4 @@
+import type { Summary } from '../../../core/grading';
 import type { Json } from '../database/columns';
 
 export interface ResultTables {
@@ -6,7 +7,8 @@ export interface ResultTables {
     testId: string;
     score: number;
     gradingPending: boolean;
-    summary: Json<unknown>;
+    writtenAnswers: Json<Record<string, string>>;
+    summary: Json<Summary>;
   };
   grades: {
     attemptId: string;
@@ -16,4 +18,5 @@ export interface ResultTables {
     gradedBy: string | null;
     gradedAt: Date;
   };
+  scoreCounts: { testId: string; score: number; count: number; folded: boolean };
 }

@@ -1,0 +1,2 @@
+export * from './gradeAttempt';
+export * from './ranking';
