@@ -1,2 +1,3 @@
 export * from './gradeAttempt';
 export * from './ranking';
+export { isGradedByStaff } from './markAnswer';

@@ -24,28 +24,51 @@ export const results = `
     primary key (attempt_id, question_id, revision_id)
   );
 
-  -- A ledger whose rows add up to how many attempts have each score. Scoring only appends, so a
-  -- hall that submits at once waits on no shared row. It names nobody and ignores a deleted
-  -- result, so erasing an account moves no one else's rank.
+  -- Ranks come from these two tables together. They name nobody and ignore a deleted result, so
+  -- erasing an account moves no one else's rank.
   create table score_counts (
     test_id uuid not null references tests on delete cascade,
     score numeric(10, 2) not null,
     count integer not null,
-    -- Set on a row that sums earlier ones.
-    folded boolean not null default false
-  );
-  create index on score_counts (test_id);
+    -- Attempts with this score or more, so that a rank is one look-up whatever the class's size.
+    at_least integer not null,
+    primary key (test_id, score)
+  ) with (fillfactor = 50);
 
-  create function count_score() returns trigger language plpgsql as $$
+  -- Scoring only appends here, so a hall that submits at once waits on no shared row.
+  create table score_changes (
+    test_id uuid not null references tests on delete cascade,
+    score numeric(10, 2) not null,
+    count integer not null
+  );
+  create index on score_changes (test_id);
+
+  create function record_score_change() returns trigger language plpgsql as $$
   begin
     if new.score is distinct from old.score then
-      insert into score_counts values (new.test_id, new.score, 1);
+      insert into score_changes values (new.test_id, new.score, 1);
       if tg_op = 'UPDATE' then
-        insert into score_counts values (old.test_id, old.score, -1);
+        insert into score_changes values (old.test_id, old.score, -1);
       end if;
     end if;
     return null;
   end $$;
-  create trigger count_score after insert or update of score on results
-    for each row execute function count_score();
+  create trigger record_score_change after insert or update of score on results
+    for each row execute function record_score_change();
+
+  -- Folding moves no rank, so whoever finds another caller at it need not wait.
+  create function fold_score_changes(test uuid) returns void language plpgsql as $$
+  begin
+    if pg_try_advisory_xact_lock(hashtextextended('score_counts ' || test, 0)) then
+      with changes as (delete from score_changes where test_id = test returning score, count)
+      insert into score_counts
+      select test, score, sum(count), sum(sum(count)) over (order by score desc)
+      from (
+        select score, count from changes
+        union all select score, count from score_counts where test_id = test
+      ) as merged
+      group by score
+      on conflict (test_id, score) do update set count = excluded.count, at_least = excluded.at_least;
+    end if;
+  end $$;
 `;

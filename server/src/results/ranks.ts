@@ -1,46 +1,42 @@
 import { sql } from 'kysely';
+import type { RawBuilder } from 'kysely';
 import { standingsByScore } from '../../../core/grading';
 import type { Field, Standing } from '../../../core/grading';
 import type { Context } from '../services';
 
-/** How many rows may be appended to a test's ledger before a reader folds them. */
-const MAX_UNFOLDED_ROWS = 100;
+/** Every reading of a rank adds up the test's score changes, so readers keep them few. */
+const MAX_UNFOLDED_CHANGES = 200;
 
-export interface LedgerReading extends Field {
+interface StoredField extends Field {
   unfolded: number;
 }
 
+function countScores(condition: RawBuilder<unknown>): RawBuilder<number> {
+  return sql`
+    coalesce(sum(count) filter (where ${condition}), 0) + coalesce((
+      select at_least from score_counts
+      where test_id = results.test_id and ${condition} order by score limit 1
+    ), 0)`;
+}
+
 /** For a query on `results`, so that a score and the field around it come from one snapshot. */
-export const fieldAroundResult = sql<LedgerReading>`(
+export const fieldAroundResult = sql<StoredField>`(
   select json_build_object(
-    'higher', coalesce(sum(count) filter (where score > results.score), 0),
-    'lower', coalesce(sum(count) filter (where score < results.score), 0),
-    'total', sum(count),
-    'unfolded', count(*) filter (where not folded)
+    'higher', ${countScores(sql`score > results.score`)},
+    'lower', ${countScores(sql`true`)} - (${countScores(sql`score >= results.score`)}),
+    'total', ${countScores(sql`true`)},
+    'unfolded', count(*)
   )
-  from score_counts where test_id = results.test_id
+  from score_changes where test_id = results.test_id
 )`;
 
-/**
- * Merges a test's ledger into one row a score, which changes no sum. One reader does it at a
- * time, and the others carry on without waiting.
- */
 export async function foldIfLong(
   { db }: Context,
   testId: string,
-  { unfolded }: LedgerReading,
+  { unfolded }: StoredField,
 ): Promise<void> {
-  if (unfolded > MAX_UNFOLDED_ROWS) {
-    await sql`
-      with taken as (
-        delete from score_counts
-        where test_id = ${testId}
-          and (select pg_try_advisory_xact_lock(hashtextextended(${`score_counts ${testId}`}, 0)))
-        returning test_id, score, count
-      )
-      insert into score_counts (test_id, score, count, folded)
-      select test_id, score, sum(count), true from taken
-      group by test_id, score having sum(count) <> 0`.execute(db);
+  if (unfolded > MAX_UNFOLDED_CHANGES) {
+    await sql`select fold_score_changes(${testId})`.execute(db);
   }
 }
 
@@ -54,6 +50,9 @@ export async function readStandings(
       .selectFrom('scoreCounts')
       .select(['score', 'count'])
       .where('testId', '=', testId)
+      .unionAll(
+        db.selectFrom('scoreChanges').select(['score', 'count']).where('testId', '=', testId),
+      )
       .execute(),
   );
 }

@@ -45,13 +45,19 @@ async function gradeStored(
   policy: CountingPolicy,
 ): Promise<GradedAttempt> {
   const { db, papers } = context;
+  const revisions = await loadRevisions(context, id);
+  // A phone that was replaced may have spent longer on a question than the one that handed in.
+  const longestSec = { ...timeSpentSec };
+  for (const { questionId, timeSpentSec: seconds } of revisions) {
+    longestSec[questionId] = Math.max(longestSec[questionId] ?? 0, seconds);
+  }
   return gradeAttempt(await papers.ofStartedTest(db, testId), {
-    answers: countedAnswers(await loadRevisions(context, id), policy),
+    answers: countedAnswers(revisions, policy),
     grades: await db
       .selectFrom('grades')
       .select(['questionId', 'revisionId', 'marks'])
       .where('attemptId', '=', id)
       .execute(),
-    timeSpentSec,
+    timeSpentSec: longestSec,
   });
 }

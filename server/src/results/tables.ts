@@ -1,4 +1,4 @@
-import type { Summary } from '../../../core/grading';
+import type { ScoreCount, Summary } from '../../../core/grading';
 import type { Json } from '../database/columns';
 
 export interface ResultTables {
@@ -18,5 +18,6 @@ export interface ResultTables {
     gradedBy: string | null;
     gradedAt: Date;
   };
-  scoreCounts: { testId: string; score: number; count: number; folded: boolean };
+  scoreCounts: ScoreCount & { testId: string; atLeast: number };
+  scoreChanges: ScoreCount & { testId: string };
 }
