@@ -27,4 +27,20 @@ export const accounts = `
     expires_at timestamptz not null
   );
   create index on sessions (user_id);
+
+  create table mailed_codes (
+    user_id uuid not null references users on delete cascade,
+    purpose text not null check (purpose in ('confirm', 'reset')),
+    code_hash bytea not null,
+    expires_at timestamptz not null,
+    primary key (user_id, purpose)
+  );
+
+  -- The columns are rate-limiter-flexible's. A whole hall counts on one row, so the table is
+  -- unlogged: no sign-in waits for another's disk write, and a crash only restarts the counts.
+  create unlogged table rate_limits (
+    key varchar(255) primary key,
+    points integer not null default 0,
+    expire bigint
+  );
 `;

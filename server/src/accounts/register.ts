@@ -2,9 +2,17 @@ import { ApiError } from '../../../core/contract';
 import type { Session, routes } from '../../../core/contract';
 import { openSession } from '../sessions/sessions';
 import type { Call } from '../transport/handler';
+import { mailCode } from './mailedCodes';
+import { hashPassword } from './passwords';
+import { limitNetwork } from './rateLimits';
 import { nameFromAddress } from './users';
 
 type Registration = Call<typeof routes.register>;
+
+export async function prepareRegistration(call: Registration): Promise<string> {
+  await limitNetwork(call);
+  return hashPassword(call.body.password);
+}
 
 /** An address that was assigned a test already has a row, and registering claims it. */
 export async function register(call: Registration, passwordHash: string): Promise<Session> {
@@ -30,6 +38,7 @@ export async function register(call: Registration, passwordHash: string): Promis
     )
     .returningAll()
     .executeTakeFirstOrThrow(() => addressTaken());
+  await mailCode(call, user.id, 'confirm');
   return openSession(call, user);
 }
 

@@ -3,6 +3,7 @@ import type { Session, routes } from '../../../core/contract';
 import { openSession } from '../sessions/sessions';
 import type { Call } from '../transport/handler';
 import { isPassword } from './passwords';
+import { limitPasswordGuesses } from './rateLimits';
 import { findByAddress } from './users';
 import type { UserRow } from './users';
 
@@ -10,10 +11,12 @@ type SignIn = Call<typeof routes.login>;
 
 export async function checkPassword(call: SignIn): Promise<UserRow> {
   const user = await findByAddress(call, call.body.email);
+  const forgive = await limitPasswordGuesses(call, call.body.email, user?.passwordHash);
   const matches = await isPassword(user?.passwordHash, call.body.password);
   if (!user || !matches) {
     throw wrongCredentials();
   }
+  await forgive();
   return user;
 }
 

@@ -1,6 +1,8 @@
 import type { Generated } from 'kysely';
 import type { Role, ThemePref } from '../../../core/contract';
 
+export type CodePurpose = 'confirm' | 'reset';
+
 export interface AccountTables {
   institutions: { id: Generated<string>; name: string };
   users: {
@@ -21,4 +23,6 @@ export interface AccountTables {
     generation: Generated<number>;
     expiresAt: Date;
   };
+  mailedCodes: { userId: string; purpose: CodePurpose; codeHash: Buffer; expiresAt: Date };
+  rateLimits: { key: string; points: number; expire: number | null };
 }
