@@ -7,6 +7,7 @@ export interface ProctoringTables {
     jpeg: Buffer;
     embedding: Buffer;
     createdAt: Date;
+    firstRegisteredAt: Date | null;
   };
   faceCaptures: {
     id: Generated<number>;
