@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import '@tensorflow/tfjs-backend-wasm';
-import { type GraphModel, loadGraphModelSync } from '@tensorflow/tfjs-converter';
+import { type GraphModel, loadGraphModel } from '@tensorflow/tfjs-converter';
 import { io, setBackend } from '@tensorflow/tfjs-core';
 import type { ModelName } from './modelFiles';
 import { repairMobileFaceNet } from './repairMobileFaceNet';
@@ -22,15 +22,17 @@ export async function readModel(directory: string, name: ModelName): Promise<io.
   );
 }
 
+function toGraph(model: io.ModelArtifacts): Promise<GraphModel> {
+  return loadGraphModel(io.fromMemory(model));
+}
+
 export async function loadModels(directory: string): Promise<FaceModels> {
   if (!(await setBackend('wasm'))) {
     throw new Error('The WebAssembly backend for face matching did not start');
   }
   return {
-    detector: loadGraphModelSync(await readModel(directory, 'blazeface')),
-    mesh: loadGraphModelSync(await readModel(directory, 'facemesh')),
-    embedder: loadGraphModelSync(
-      await repairMobileFaceNet(await readModel(directory, 'mobilefacenet')),
-    ),
+    detector: await toGraph(await readModel(directory, 'blazeface')),
+    mesh: await toGraph(await readModel(directory, 'facemesh')),
+    embedder: await toGraph(await repairMobileFaceNet(await readModel(directory, 'mobilefacenet'))),
   };
 }
