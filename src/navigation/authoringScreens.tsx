@@ -3,6 +3,9 @@ import { Stack } from './stack';
 
 export type AuthoringParams = {
   AdminTests: undefined;
+  /** Without an id, it begins a new test. */
+  TestEditor: { testId?: string };
+  AssignCandidates: { testId: string };
 };
 
 export const authoringScreens = (
