@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { typeScale, useTheme, type ColorToken, type TextVariant } from '../../theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorToken;
+  heading?: boolean;
+  centered?: boolean;
+  /** Digits of equal width, so that a timer doesn't jitter. */
+  tabular?: boolean;
+}
+
+const titleVariants: TextVariant[] = ['title', 'bar', 'cardTitle'];
+
+export function Text({
+  variant = 'body',
+  color = titleVariants.includes(variant) ? 'heading' : 'text',
+  heading,
+  centered,
+  tabular,
+  style,
+  ...textProps
+}: TextProps): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <NativeText
+      role={heading ? 'heading' : undefined}
+      style={[
+        typeScale[variant],
+        { color: colors[color] },
+        centered && styles.centered,
+        tabular && styles.tabular,
+        style,
+      ]}
+      {...textProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  centered: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});
