@@ -1,4 +1,4 @@
-const esModulesOnly = ['@exodus/bytes', 'jose'];
+const esModulesOnly = ['@exodus/bytes', 'cookie', 'jose'];
 const untranspiledNative = [
   '@?react-native[^/]*',
   '@react-navigation',

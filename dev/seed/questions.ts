@@ -1,6 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { KeyedQuestion, KeyedQuestionOf, KeyedSection } from '../../core/contract';
-import { MAX_CHARS } from '../../core/rules/limits';
+import type {
+  KeyedQuestion,
+  KeyedQuestionOf,
+  KeyedSection,
+  TestSettings,
+} from '../../core/contract';
+import { MAX_CHARS, MINUTE_MS } from '../../core/rules/limits';
 
 type Marking = Partial<Pick<KeyedQuestion, 'marks' | 'negativeMarks'>>;
 type Common = Pick<KeyedQuestion, 'id' | 'prompt' | 'marks' | 'negativeMarks'>;
@@ -79,4 +84,18 @@ export function section(
   timeLimitMin: number | null = null,
 ): KeyedSection {
   return { id: randomUUID(), name, timeLimitMin, questions };
+}
+
+/** A half-hour test that is open now and needs no checks. */
+export function openTestSettings(now: number): TestSettings {
+  return {
+    title: 'Physics Midterm',
+    kind: 'full',
+    windowStart: now - MINUTE_MS,
+    windowEnd: now + 120 * MINUTE_MS,
+    durationMin: 30,
+    cameraRequired: false,
+    faceCheckRequired: false,
+    proctorRequired: false,
+  };
 }

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { KeyedSection, Role, TestSettings } from '../../core/contract';
-import { MINUTE_MS } from '../../core/rules/limits';
 import { hashPassword } from '../../server/src/accounts/passwords';
 import type { UserRow } from '../../server/src/accounts/users';
 import { toTestColumns } from '../../server/src/authoring/testColumns';
 import { hashProctorCode } from '../../server/src/proctoring/proctorCode';
 import type { Context } from '../../server/src/services';
 import { DEV_PASSWORD } from '../logins';
+import { openTestSettings } from './questions';
 
 export interface NewUser {
   role?: Role;
@@ -52,20 +52,13 @@ export async function insertUser(
     .executeTakeFirstOrThrow();
 }
 
-/** A published half-hour test that is open now and needs no checks, unless told otherwise. */
 export async function insertTest(
   context: Context,
   { sections, published = true, proctorCode, ...overrides }: NewTest,
 ): Promise<string> {
   const id = randomUUID();
   const settings: TestSettings = {
-    title: 'Physics Midterm',
-    kind: 'full',
-    windowStart: context.now - MINUTE_MS,
-    windowEnd: context.now + 120 * MINUTE_MS,
-    durationMin: 30,
-    cameraRequired: false,
-    faceCheckRequired: false,
+    ...openTestSettings(context.now),
     proctorRequired: proctorCode !== undefined,
     ...overrides,
   };

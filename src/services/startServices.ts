@@ -22,6 +22,7 @@ export async function startServices(ports: ServicePorts): Promise<Services> {
     loadDeviceId(ports.storage, connection.newId),
     appearance.restore(),
   ]);
+  appearance.followAccount(connection, ports.network);
   ports.lifecycle.subscribe(inFront => connection.clock.setInFront(inFront));
   const deskOf = keepDesks({ ...connection, ports, deviceId }, connection.sessions);
   return { ...connection, appearance, deviceId, deskOf };

@@ -5,7 +5,7 @@ import { newestByQuestion } from '../../../core/rules/revisions';
 import { deadlineFor } from '../../../core/rules/schedule';
 import type { Secrets } from '../secrets';
 import type { Call } from '../transport/handler';
-import { lockAttempt, requireEnterable, timesOf, updateAttempt } from './attempts';
+import { findAttempt, lockAttempt, requireEnterable, timesOf, updateAttempt } from './attempts';
 import type { Attempt } from './attempts';
 import { admitDevice, deviceStanding } from './devices';
 import { raiseFlag } from './journal';
@@ -17,7 +17,9 @@ type Started = Omit<StartedAttempt, 'paper'> & { testId: string };
 export async function startAttempt(call: StartCall): Promise<Started> {
   const { now, params, body } = call;
   const { attemptId } = params;
-  const attempt = await lockAttempt(call, attemptId);
+  await lockAttempt(call, attemptId);
+  // The lock may have waited for an edit, and its statement saw the test as it was before.
+  const attempt = await findAttempt(call, attemptId);
   const { testId } = attempt;
   requireEnterable(attempt, now);
   await requireChecks(call, attempt);

@@ -1,5 +1,6 @@
 import { parseCronItems, run } from 'graphile-worker';
 import type { Runner } from 'graphile-worker';
+import { forgetExpiredLimits } from '../accounts/rateLimits';
 import { closeAbandonedAttempts } from '../attempts/abandoned';
 import { MAIL_TASK, deliverMail } from '../mail/outbox';
 import { contextNow } from '../services';
@@ -28,8 +29,9 @@ export async function startJobs(services: Services): Promise<Runner> {
       [MAIL_TASK]: payload => deliverMail(services, payload),
       close_abandoned: () => closeAbandonedAttempts(contextNow(services)),
       async tidy() {
-        await forgetOldOperations(contextNow(services));
-        await forgetExpiredSessions(contextNow(services));
+        for (const forget of [forgetOldOperations, forgetExpiredSessions, forgetExpiredLimits]) {
+          await forget(contextNow(services));
+        }
       },
     },
     parsedCronItems: parseCronItems([
