@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { TextVariant } from '../../theme';
+import { Text } from '../atoms/Text';
+
+interface RowTextProps {
+  title: string;
+  subtitle?: string;
+  variant?: TextVariant;
+}
+
+export function RowText({ title, subtitle, variant = 'bodyStrong' }: RowTextProps): ReactElement {
+  return (
+    <View style={styles.lines}>
+      <Text variant={variant}>{title}</Text>
+      {subtitle ? (
+        <Text variant="caption" color="muted">
+          {subtitle}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ lines: { flex: 1 } });

@@ -1,0 +1,15 @@
+import { radii, themedStyles } from '../../theme';
+
+export const useRowStyles = themedStyles(({ colors }) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 14,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.card,
+  },
+  disabled: { opacity: 0.65 },
+}));
