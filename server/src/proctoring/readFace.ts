@@ -7,7 +7,7 @@ export type Face = Exclude<FaceReading, { problem: PhotoProblem }>;
 const ADVICE: Record<PhotoProblem, string> = {
   unreadable_photo: 'That photo could not be read. Take it again.',
   photo_too_large: 'That photo is too large. Take it again with the camera in this app.',
-  no_face: 'No face was found. Face the light, look at the camera and fill the outline.',
+  no_face: 'No face was found. Face the light, hold the phone upright and still, and try again.',
   several_faces: 'More than one face is in the photo. Take it again with only you in view.',
 };
 

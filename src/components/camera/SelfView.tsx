@@ -23,7 +23,12 @@ export function SelfView({ sitting }: { sitting: Sitting }): ReactElement {
     );
   }
   return (
-    <View accessible role="img" aria-label="Your camera is on" style={styles.thumbnail}>
+    <View
+      accessible
+      role="img"
+      aria-label={camera.isOn ? 'Your camera is on' : 'Your camera is starting'}
+      style={styles.thumbnail}
+    >
       <CameraFeed camera={camera} />
     </View>
   );

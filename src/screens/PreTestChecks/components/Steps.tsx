@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { CHECK_LIFETIME_MS, MINUTE_MS } from '../../../../core/rules/limits';
+import { formatTime } from '../../../../core/text/time';
+import { QueryFallback } from '../../../components/molecules/QueryFallback';
+import type { Checklist } from '../hooks/useChecklist';
+import { CameraStep } from './CameraStep';
+import { FaceStep } from './FaceStep';
+import { ProctorStep } from './ProctorStep';
+import { Step } from './Step';
+
+const STEPS = {
+  camera: {
+    title: 'Camera preview',
+    instruction: 'Show yourself and your surroundings',
+    verdict: 'Confirmed',
+    Body: CameraStep,
+  },
+  proctor: {
+    title: 'Proctor Entry',
+    instruction: 'Your proctor enters a code on this phone',
+    verdict: 'Code verified',
+    Body: ProctorStep,
+  },
+  face: {
+    title: 'Face verification',
+    instruction: 'Match your face to your profile photo',
+    verdict: 'Identity confirmed',
+    Body: FaceStep,
+  },
+};
+
+const LAPSED = `Checks last ${CHECK_LIFETIME_MS / MINUTE_MS} minutes, so please repeat this one`;
+
+export function Steps({
+  checklist,
+  isOpen,
+}: {
+  checklist: Checklist;
+  isOpen: boolean;
+}): ReactElement {
+  const { attemptId, required, outstanding, checks, camera } = checklist;
+  if (!checks.data) {
+    return <QueryFallback query={checks} label="Loading your checks" />;
+  }
+  const current = isOpen && outstanding[0];
+  return (
+    <>
+      {required.map((check, index) => {
+        const { title, instruction, verdict, Body } = STEPS[check];
+        const { passedAt } = checks.data[check];
+        const step = { title, number: index + 1 };
+        return passedAt === null || outstanding.includes(check) ? (
+          <Step
+            key={check}
+            {...step}
+            status={check === current ? 'current' : 'waiting'}
+            caption={passedAt === null ? instruction : LAPSED}
+          >
+            <Body attemptId={attemptId} camera={camera} checks={checks.data} />
+          </Step>
+        ) : (
+          <Step
+            key={check}
+            {...step}
+            status="passed"
+            caption={`${verdict} at ${formatTime(passedAt)}`}
+          />
+        );
+      })}
+    </>
+  );
+}

@@ -1,0 +1,30 @@
+import { entryPhase, timingNote } from './timing';
+
+const at = (time: string) => new Date(`2027-01-12T${time}`).getTime();
+
+const unstarted = {
+  windowStart: at('10:00'),
+  windowEnd: at('12:00'),
+  durationMin: 45,
+  attempt: { id: 'attempt', state: 'not_started', deadline: null },
+  result: null,
+} as const;
+const running = { ...unstarted, attempt: { ...unstarted.attempt, deadline: at('10:50') } };
+const submitted = {
+  ...running,
+  result: { score: 1, totalMarks: 4, rank: null, rankOf: 1, gradingPending: false },
+};
+
+it.each([
+  ['09:55', 'upcoming', unstarted, /opens in 05:00/],
+  ['10:00', 'open', unstarted, /^$/],
+  ['11:15', 'open', unstarted, /^$/],
+  ['11:40', 'open', unstarted, /closes at 12:00, so you have 20:00 instead of the full 45 min/],
+  ['12:00', 'closed', unstarted, /has closed/],
+  ['10:38', 'open', running, /already running, with 12:00 left/],
+  ['10:50', 'closed', running, /time for this test is over/],
+  ['10:38', 'closed', submitted, /already submitted/],
+])('at %s entry is %s, and the note says why', (time, phase, test, note) => {
+  expect(entryPhase(test, at(time))).toBe(phase);
+  expect(timingNote(test, at(time))).toMatch(note);
+});
