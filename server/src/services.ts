@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import type { UnwrappingKey } from '../../core/envelope';
 import { Admissions } from './attempts/admissions';
 import { Papers } from './attempts/papers';
+import { RoutineSaves } from './attempts/routineSaves';
 import { createDatabase } from './database/database';
 import type { Database } from './database/database';
 import type { FaceMatcher } from './face/faceMatcher';
@@ -32,6 +33,7 @@ export interface Services extends Omit<Dependencies, 'rootSecret'> {
   tokens: Tokens;
   papers: Papers;
   admissions: Admissions;
+  routineSaves: RoutineSaves;
 }
 
 /** The services at one instant. Inside a transaction, `db` is that transaction. */
@@ -48,6 +50,7 @@ export function createServices({ rootSecret, ...dependencies }: Dependencies): S
     tokens: new Tokens(secrets),
     papers: new Papers(),
     admissions: new Admissions(),
+    routineSaves: new RoutineSaves(dependencies.pool),
   };
 }
 

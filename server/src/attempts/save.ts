@@ -4,15 +4,14 @@ import { scoreAttempt } from '../results/scoring';
 import { inTransaction } from '../services';
 import { requireLiveSession } from '../sessions/authenticate';
 import type { Call } from '../transport/handler';
-import { lockAttempt } from './attempts';
+import { lockAttempt, updateAttempt } from './attempts';
 import { receiveRevisions } from './receive';
-import { storeIfRunning } from './responses';
 
 type SaveCall = Call<typeof routes.saveResponses>;
 type Saved = ReplyOf<typeof routes.saveResponses>;
 
 export async function saveResponses(call: SaveCall): Promise<Saved> {
-  const { admissions, papers, db, params, body, now } = call;
+  const { admissions, papers, routineSaves, db, caller, params, body, now } = call;
   const { deviceId } = body;
   const { testId, ...times } = await admissions.require(call, params.attemptId, deviceId);
   const paper = await papers.ofStartedTest(db, testId);
@@ -25,7 +24,13 @@ export async function saveResponses(call: SaveCall): Promise<Saved> {
   });
 
   const isRoutine = !aheadOfSchedule && accepted.every(({ arrival }) => arrival === 'on_time');
-  if (isRoutine && (await storeIfRunning(call, params.attemptId, accepted))) {
+  const save = {
+    ...params,
+    sessionId: caller.sessionId,
+    receivedAt: new Date(now),
+    revisions: accepted,
+  };
+  if (isRoutine && (await routineSaves.storeIfRunning(save))) {
     return { receipts, handedIn: false };
   }
   return inTransaction(call, saveUnderLock);
@@ -35,6 +40,7 @@ async function saveUnderLock(call: SaveCall): Promise<Saved> {
   await requireLiveSession(call, call.caller);
   const attempt = await lockAttempt(call, call.params.attemptId);
   const receipts = await receiveRevisions(call, attempt, call.body);
+  await updateAttempt(call, attempt, { lastContactAt: new Date(call.now) });
   if (attempt.state !== 'in_progress') {
     await scoreAttempt(call, attempt);
   }

@@ -13,9 +13,19 @@ import type { Bytes, Cipher, UnwrappingKey } from '../../../core/envelope';
 // Unless told the length, Node accepts a shortened tag.
 const GCM_OPTIONS = { authTagLength: TAG_BYTES };
 
+let unusedRandomness = Buffer.alloc(0);
+
 /** Node's direct calls, which skip Web Crypto's key import and thread hop for each operation. */
 export const nodeCipher: Cipher = {
-  randomBytes: length => randomBytes(length),
+  randomBytes(length) {
+    // A call draws five times, and each visit to the generator costs the same whatever its size.
+    if (unusedRandomness.length < length) {
+      unusedRandomness = randomBytes(length + 4096);
+    }
+    const drawn = unusedRandomness.subarray(0, length);
+    unusedRandomness = unusedRandomness.subarray(length);
+    return drawn;
+  },
   async encrypt({ key, iv, additionalData }, plaintext) {
     const cipher = createCipheriv('aes-256-gcm', key, iv, GCM_OPTIONS).setAAD(additionalData);
     return Buffer.concat([cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
