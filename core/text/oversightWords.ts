@@ -62,3 +62,7 @@ export function formatRoughDuration(milliseconds: number): string {
   }
   return minutes > 0 ? `${minutes} min` : `${seconds} s`;
 }
+
+export function byAdmin(adminName: string | null): string {
+  return `by ${adminName ?? 'a former admin'}`;
+}

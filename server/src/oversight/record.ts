@@ -1,3 +1,4 @@
+import { ApiError } from '../../../core/contract';
 import type { CandidateRecord, Latecomers, routes } from '../../../core/contract';
 import { scheduleOf } from '../../../core/rules/schedule';
 import { findAttempt, timesOf } from '../attempts/attempts';
@@ -20,6 +21,9 @@ export async function readRecord(
   const attempt = await findAttempt(call, call.params.attemptId);
   const test = await findOverseenTest(call, attempt.testId);
   const [candidate] = await readCandidates(call, test, [attempt.id]);
+  if (!candidate) {
+    throw new ApiError('not_found', 'This candidate has been removed from the test.');
+  }
   const { lastCaptureId } = await db
     .selectFrom('faceCaptures')
     .select(db.fn.max<number | null>('id').as('lastCaptureId'))

@@ -1,0 +1,88 @@
+import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
+import Mail from 'lucide-react-native/icons/mail';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import type { ReactElement } from 'react';
+import type { CandidateRecord } from '../../../../core/contract';
+import { FLAG_WORDS } from '../../../../core/text/oversightWords';
+import { counted } from '../../../../core/text/words';
+import { Notice } from '../../../components/molecules/Notice';
+import { ActionButton } from './ActionButton';
+import { ConcernCard } from './ConcernCard';
+import { FaceCard } from './FaceCard';
+import { LatecomersCard } from './LatecomersCard';
+
+/** Whatever about this attempt the admin should settle or know. */
+export function Concerns({ record }: { record: CandidateRecord }): ReactElement {
+  const { attemptId, needs, flags, lastCaptureId } = record;
+  return (
+    <>
+      {needs.includes('proctor_locked') && (
+        <ConcernCard
+          icon={Lock}
+          tone="danger"
+          title="Locked out"
+          message={`A wrong proctor code was entered ${record.proctorFailCount} times. After a reset the proctor can enter it again.`}
+          actions={
+            <ActionButton
+              attemptId={attemptId}
+              request={{ action: 'reset_proctor' }}
+              label="Reset proctor tries"
+            />
+          }
+        />
+      )}
+      {needs.includes('unconfirmed') && (
+        <ConcernCard
+          icon={Mail}
+          tone="warning"
+          title="Address not confirmed"
+          message="They see no tests until they enter the mailed code, or you confirm the address for them."
+          actions={
+            <ActionButton
+              attemptId={attemptId}
+              request={{ action: 'confirm_email' }}
+              label="Confirm address"
+              question={{
+                title: 'Confirm this address?',
+                message: `Whoever registered ${record.email} will get its tests. Check that the candidate is signed in to that account.`,
+                confirmLabel: 'Confirm',
+              }}
+            />
+          }
+        />
+      )}
+      {needs.includes('abandoned') && (
+        <ConcernCard
+          icon={WifiOff}
+          tone="warning"
+          title="Time is up"
+          message="Their phone has not handed the test in, so they have no result yet. It may still hold answers."
+          actions={
+            <ActionButton
+              attemptId={attemptId}
+              request={{ action: 'hand_in' }}
+              label="Hand in for them"
+              question={{
+                title: 'Hand in this attempt?',
+                message: `It is scored on the ${counted(record.answered, 'answer')} received. Any that arrive afterwards count only if you say so.`,
+                confirmLabel: 'Hand in',
+              }}
+            />
+          }
+        />
+      )}
+      {record.latecomers.map(latecomers => (
+        <LatecomersCard key={latecomers.arrival} record={record} latecomers={latecomers} />
+      ))}
+      {lastCaptureId !== null && <FaceCard record={record} captureId={lastCaptureId} />}
+      {flags.length > 0 && (
+        <Notice
+          icon={Flag}
+          title={counted(flags.length, 'flag')}
+          message={flags.map(flag => FLAG_WORDS[flag]).join('\n')}
+        />
+      )}
+    </>
+  );
+}
