@@ -1,0 +1,11 @@
+import type { SharePort } from '../../../src/services/ports';
+
+export const share: SharePort = {
+  async shareFile({ name, mimeType, text }) {
+    const link = document.createElement('a');
+    link.href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+    link.download = name;
+    link.click();
+    URL.revokeObjectURL(link.href);
+  },
+};
