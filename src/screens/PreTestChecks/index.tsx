@@ -11,7 +11,7 @@ import { Chip } from '../../components/atoms/Chip';
 import { Text } from '../../components/atoms/Text';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Notice } from '../../components/molecules/Notice';
-import { QueryFallback } from '../../components/molecules/QueryFallback';
+import { Fetched } from '../../components/organisms/Fetched';
 import { InnerHeader } from '../../components/organisms/InnerHeader';
 import { Screen } from '../../components/templates/Screen';
 import { useApiQuery } from '../../hooks/useApi';
@@ -37,15 +37,15 @@ export function PreTestChecksScreen({
   }
   return (
     <Screen header={header}>
-      {assigned.data ? (
-        <EmptyState
-          icon={CalendarX}
-          title="This test is no longer available"
-          message="Your institution has withdrawn it. Go back to see your other tests."
-        />
-      ) : (
-        <QueryFallback query={assigned} label="Loading the test" />
-      )}
+      <Fetched query={assigned} what="the test">
+        {() => (
+          <EmptyState
+            icon={CalendarX}
+            title="This test is no longer available"
+            message="Your institution has withdrawn it. Go back to see your other tests."
+          />
+        )}
+      </Fetched>
     </Screen>
   );
 }

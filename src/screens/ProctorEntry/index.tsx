@@ -12,7 +12,7 @@ import { IconTile } from '../../components/atoms/IconTile';
 import { Text } from '../../components/atoms/Text';
 import { CodeField } from '../../components/molecules/CodeField';
 import { EmptyState } from '../../components/molecules/EmptyState';
-import { QueryFallback } from '../../components/molecules/QueryFallback';
+import { Fetched } from '../../components/organisms/Fetched';
 import { InnerHeader } from '../../components/organisms/InnerHeader';
 import { Screen } from '../../components/templates/Screen';
 import { useChecks } from '../../hooks/useChecks';
@@ -32,16 +32,16 @@ export function ProctorEntryScreen({
   }
   return (
     <Screen header={header}>
-      {checks.data ? (
-        <EmptyState
-          icon={Lock}
-          tone="danger"
-          title="No attempts left"
-          message={`${PROCTOR_LOCKED_MESSAGE} This screen updates as soon as they do.`}
-        />
-      ) : (
-        <QueryFallback query={checks} label="Loading your checks" />
-      )}
+      <Fetched query={checks} what="your checks">
+        {() => (
+          <EmptyState
+            icon={Lock}
+            tone="danger"
+            title="No attempts left"
+            message={`${PROCTOR_LOCKED_MESSAGE} This screen updates as soon as they do.`}
+          />
+        )}
+      </Fetched>
     </Screen>
   );
 }

@@ -6,7 +6,7 @@ import { routes } from '../../../core/contract';
 import { IconButton } from '../../components/atoms/IconButton';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Notice } from '../../components/molecules/Notice';
-import { QueryFallback } from '../../components/molecules/QueryFallback';
+import { Fetched, OutOfDateStrip } from '../../components/organisms/Fetched';
 import { HomeHeader } from '../../components/organisms/HomeHeader';
 import { Screen } from '../../components/templates/Screen';
 import { useApiQuery } from '../../hooks/useApi';
@@ -17,7 +17,6 @@ import { ProctoredTestCard } from './components/ProctoredTestCard';
 export function ProctoredTestsScreen({ navigation }: ScreenProps<'ProctoredTests'>): ReactElement {
   const { email } = useUser();
   const query = useApiQuery(routes.proctoredTests, {});
-  const tests = query.data?.tests;
   return (
     <Screen
       header={
@@ -30,26 +29,31 @@ export function ProctoredTestsScreen({ navigation }: ScreenProps<'ProctoredTests
           />
         </HomeHeader>
       }
+      banner={<OutOfDateStrip query={query} />}
       onRefresh={query.refetch}
       refreshing={query.isRefetching}
     >
-      {!tests && <QueryFallback query={query} label="Loading the proctored tests" />}
-      {tests?.length === 0 && (
-        <EmptyState
-          icon={ShieldCheck}
-          title="No tests to proctor"
-          message="When a test needs a proctor, it appears here and its code is e-mailed to you."
-        />
-      )}
-      {tests && tests.length > 0 && (
-        <Notice
-          icon={Mail}
-          message={`Each test’s code was e-mailed to ${email}, and works until the test closes. Enter it on each candidate’s phone. If you can’t find it, ask the admin for a new one.`}
-        />
-      )}
-      {tests?.map(test => (
-        <ProctoredTestCard key={test.id} test={test} />
-      ))}
+      <Fetched query={query} what="the proctored tests">
+        {({ tests }) =>
+          tests.length === 0 ? (
+            <EmptyState
+              icon={ShieldCheck}
+              title="No tests to proctor"
+              message="When a test needs a proctor, it appears here and its code is e-mailed to you."
+            />
+          ) : (
+            <>
+              <Notice
+                icon={Mail}
+                message={`Each test’s code was e-mailed to ${email}, and works until the test closes. Enter it on each candidate’s phone. If you can’t find it, ask the admin for a new one.`}
+              />
+              {tests.map(test => (
+                <ProctoredTestCard key={test.id} test={test} />
+              ))}
+            </>
+          )
+        }
+      </Fetched>
     </Screen>
   );
 }

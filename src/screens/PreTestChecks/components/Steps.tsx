@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CHECK_LIFETIME_MS, MINUTE_MS } from '../../../../core/rules/limits';
 import { formatTime } from '../../../../core/text/time';
-import { QueryFallback } from '../../../components/molecules/QueryFallback';
+import { Fetched } from '../../../components/organisms/Fetched';
 import type { Checklist } from '../hooks/useChecklist';
 import { CameraStep } from './CameraStep';
 import { FaceStep } from './FaceStep';
@@ -39,34 +39,33 @@ export function Steps({
   isOpen: boolean;
 }): ReactElement {
   const { attemptId, required, outstanding, checks, camera } = checklist;
-  if (!checks.data) {
-    return <QueryFallback query={checks} label="Loading your checks" />;
-  }
   const current = isOpen && outstanding[0];
   return (
-    <>
-      {required.map((check, index) => {
-        const { title, instruction, verdict, Body } = STEPS[check];
-        const { passedAt } = checks.data[check];
-        const step = { title, number: index + 1 };
-        return passedAt === null || outstanding.includes(check) ? (
-          <Step
-            key={check}
-            {...step}
-            status={check === current ? 'current' : 'waiting'}
-            caption={passedAt === null ? instruction : LAPSED}
-          >
-            <Body attemptId={attemptId} camera={camera} checks={checks.data} />
-          </Step>
-        ) : (
-          <Step
-            key={check}
-            {...step}
-            status="passed"
-            caption={`${verdict} at ${formatTime(passedAt)}`}
-          />
-        );
-      })}
-    </>
+    <Fetched query={checks} what="your checks">
+      {standing =>
+        required.map((check, index) => {
+          const { title, instruction, verdict, Body } = STEPS[check];
+          const { passedAt } = standing[check];
+          const step = { title, number: index + 1 };
+          return passedAt === null || outstanding.includes(check) ? (
+            <Step
+              key={check}
+              {...step}
+              status={check === current ? 'current' : 'waiting'}
+              caption={passedAt === null ? instruction : LAPSED}
+            >
+              <Body attemptId={attemptId} camera={camera} checks={standing} />
+            </Step>
+          ) : (
+            <Step
+              key={check}
+              {...step}
+              status="passed"
+              caption={`${verdict} at ${formatTime(passedAt)}`}
+            />
+          );
+        })
+      }
+    </Fetched>
   );
 }
