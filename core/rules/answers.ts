@@ -1,6 +1,9 @@
 import type { AnswerValue, Question } from '../contract';
 import { MAX_CHARS } from './limits';
 
+/** How a fill question's prompt shows a blank. */
+export const BLANK_PATTERN = /_{3,}/g;
+
 export function asText(value: AnswerValue): string {
   return typeof value === 'string' ? value : '';
 }

@@ -31,6 +31,7 @@ export interface Schedule {
   sections: SectionSpan[];
   /** By question id, in the paper's order. */
   questions: Map<string, PlacedQuestion>;
+  startsAt: number;
   /** When the last section closes: the deadline, or sooner if every section is timed. */
   endsAt: number;
 }
@@ -82,5 +83,10 @@ export function scheduleOf(
     }
     return span;
   });
-  return { sections, questions, endsAt: Math.max(...sections.map(span => span.closesAt)) };
+  return {
+    sections,
+    questions,
+    startsAt: startedAt,
+    endsAt: Math.max(...sections.map(span => span.closesAt)),
+  };
 }

@@ -28,3 +28,8 @@ export function formatDayAndTime(instant: number, now: number): string {
   const nearby = ['Yesterday', 'Today', 'Tomorrow'][daysAway + 1];
   return `${nearby ?? day.format(day.isSame(now, 'year') ? 'ddd D MMM' : 'D MMM YYYY')}, ${formatTime(instant)}`;
 }
+
+/** "14:00" today, and with its day otherwise. */
+export function formatWhen(instant: number, now: number): string {
+  return dayjs(instant).format(dayjs(instant).isSame(now, 'day') ? 'HH:mm' : 'D MMM, HH:mm');
+}

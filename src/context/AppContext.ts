@@ -1,10 +1,5 @@
 import { createContext, use } from 'react';
-import type { Ports } from '../services/ports';
-import type { Services } from '../services/startServices';
-
-export interface AppServices extends Services {
-  ports: Ports;
-}
+import type { AppServices } from '../services/launch';
 
 export const AppContext = createContext<AppServices | null>(null);
 

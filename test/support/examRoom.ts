@@ -1,10 +1,9 @@
 import { routes } from '../../core/contract';
-import { countedAnswers } from '../../core/rules/revisions';
 import { DEV_PASSWORD } from '../../dev/logins';
 import { insertAssignment } from '../../dev/seed/records';
 import type { NewTest } from '../../dev/seed/records';
-import { loadRevisions } from '../../server/src/attempts/responses';
 import type { HttpPort } from '../../src/services/ports';
+import { attemptRecord } from './attemptRecord';
 import { Phone } from './phone';
 import { SimulatedTime } from './simulatedTime';
 import { startWorld } from './world';
@@ -15,7 +14,6 @@ export type ExamRoom = Awaited<ReturnType<typeof openExamRoom>>;
 export async function openExamRoom() {
   const time = new SimulatedTime();
   const world = await startWorld({ clock: time });
-  const { db } = world;
   const http: HttpPort = { send: request => time.track(world.http.send(request)) };
   const phones: Phone[] = [];
 
@@ -41,45 +39,7 @@ export async function openExamRoom() {
     };
   }
 
-  /** What PostgreSQL holds of an attempt. */
-  async function recordOf(attemptId: string) {
-    const attempt = await db
-      .selectFrom('attempts')
-      .selectAll()
-      .where('id', '=', attemptId)
-      .executeTakeFirstOrThrow();
-    const [revisions, flags, logs, result] = await Promise.all([
-      loadRevisions(world.context(), attemptId),
-      db
-        .selectFrom('attemptFlags')
-        .select('kind')
-        .where('attemptId', '=', attemptId)
-        .orderBy('kind')
-        .execute(),
-      db
-        .selectFrom('sessionLogs')
-        .select('event')
-        .where('attemptId', '=', attemptId)
-        .orderBy('at')
-        .orderBy('event')
-        .execute(),
-      db
-        .selectFrom('results')
-        .select('score')
-        .where('attemptId', '=', attemptId)
-        .executeTakeFirst(),
-    ]);
-    return {
-      ...attempt,
-      answers: Object.fromEntries(
-        [...countedAnswers(revisions, attempt)].map(([id, { value }]) => [id, value]),
-      ),
-      flags: flags.map(({ kind }) => kind),
-      events: logs.map(({ event }) => event),
-      score: result?.score,
-    };
-  }
-
+  const recordOf = (attemptId: string) => attemptRecord(world, attemptId);
   const collectPhones = () => phones.splice(0).forEach(phone => phone.kill());
   return { time, world, http, assign, phoneOf, signIn, recordOf, collectPhones };
 }

@@ -14,6 +14,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'style'>, FieldMess
   /** The rounded form, whose label shows as its placeholder. */
   pill?: boolean;
   secure?: boolean;
+  /** For long writing, which then scrolls inside the field and so stays above the keyboard. */
+  height?: number;
   trailing?: ReactNode;
   ref?: Ref<TextInput>;
   style?: StyleProp<ViewStyle>;
@@ -26,6 +28,7 @@ export function TextField({
   icon,
   pill,
   secure,
+  height,
   trailing,
   style,
   onFocus,
@@ -76,7 +79,7 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, inputProps.multiline && styles.multiline]}
+          style={[styles.input, inputProps.multiline && styles.multiline, { height }]}
           {...inputProps}
         />
         {secure && (

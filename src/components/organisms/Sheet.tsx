@@ -13,9 +13,18 @@ interface SheetProps {
   onClose(): void;
   children: ReactNode;
   footer?: ReactNode;
+  /** False when the content is a list that scrolls itself. */
+  scroll?: boolean;
 }
 
-export function Sheet({ visible, title, onClose, children, footer }: SheetProps): ReactElement {
+export function Sheet({
+  visible,
+  title,
+  onClose,
+  children,
+  footer,
+  scroll = true,
+}: SheetProps): ReactElement {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -27,9 +36,13 @@ export function Sheet({ visible, title, onClose, children, footer }: SheetProps)
           </Text>
           <IconButton icon={Cross} label="Close" onPress={onClose} />
         </View>
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        {scroll ? (
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
         {footer ? <View style={styles.content}>{footer}</View> : null}
       </View>
     </Overlay>

@@ -1,3 +1,37 @@
-export function ExamScreen(): null {
-  return null;
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useStore } from 'zustand';
+import { useNotify } from '../../context/ToastContext';
+import { useExamDesk } from '../../hooks/useUser';
+import { useStack, type ScreenProps } from '../../navigation/stack';
+import { stageOf } from '../../services/attempt/selectors';
+import { Answering } from './components/Answering';
+import { HandingIn } from './components/HandingIn';
+import type { SittingProps } from './useSitting';
+
+export function ExamScreen({ route }: ScreenProps<'Exam'>): ReactNode {
+  const sitting = useExamDesk().sitting(route.params.attemptId);
+  return sitting && <Exam sitting={sitting} />;
+}
+
+function Exam({ sitting }: SittingProps): ReactElement {
+  const stack = useStack();
+  const notify = useNotify();
+  const stage = useStore(sitting.state, stageOf);
+  const current = sitting.find(useStore(sitting.state, state => state.currentQuestionId));
+
+  usePreventRemove(stage === 'answering', () =>
+    notify('Your test is still running. Submit it to leave.', 'info'),
+  );
+  useEffect(() => {
+    if (stage === 'done') {
+      stack.replace('Results', { attemptId: sitting.attemptId });
+    }
+  }, [stage, stack, sitting]);
+
+  return stage === 'answering' && current ? (
+    <Answering sitting={sitting} current={current} />
+  ) : (
+    <HandingIn sitting={sitting} />
+  );
 }

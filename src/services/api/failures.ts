@@ -5,6 +5,8 @@ const MESSAGES = {
   insecure: 'A secure connection could not be made. Try again, or use another network.',
   outdated: 'This version of Quillseal needs updating before it can connect.',
   too_large: 'That is too large to send.',
+  faulty_crypto:
+    'Encryption is not working correctly on this device. Update the app, or use another device.',
 };
 
 /** No envelope was opened, so nothing is known of what the server did. */

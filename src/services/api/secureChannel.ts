@@ -42,8 +42,8 @@ interface ChannelDependencies {
 
 /** The only place where the app meets HTTP. It believes nothing but an envelope that opens. */
 export class SecureChannel {
-  /** How many calls are being sent again because an envelope did not open. */
-  readonly state = createStore(() => ({ retrying: 0 }));
+  /** How often a call has been sent again because an envelope did not open. */
+  readonly state = createStore(() => ({ retries: 0 }));
 
   constructor(private readonly dependencies: ChannelDependencies) {}
 
@@ -67,8 +67,8 @@ export class SecureChannel {
       if (!(error instanceof TransportError && error.kind === 'insecure' && retriesLeft > 0)) {
         throw error;
       }
-      this.countRetrying(+1);
-      return this.sendUntilOpened(message, retriesLeft - 1).finally(() => this.countRetrying(-1));
+      this.state.setState(({ retries }) => ({ retries: retries + 1 }));
+      return this.sendUntilOpened(message, retriesLeft - 1);
     }
   }
 
@@ -122,10 +122,6 @@ export class SecureChannel {
         timeoutMs,
       })
       .catch(() => Promise.reject(new TransportError('offline')));
-  }
-
-  private countRetrying(change: number): void {
-    this.state.setState(({ retrying }) => ({ retrying: retrying + change }));
   }
 }
 

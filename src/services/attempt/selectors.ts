@@ -13,3 +13,7 @@ export function unsentRevisions({ answers }: SittingState): Revision[] {
     .filter(answer => answer.delivery === 'unsent')
     .map(answer => answer.revision);
 }
+
+export function firstRefusedQuestionId({ answers }: SittingState): string | undefined {
+  return Object.values(answers).find(answer => answer.delivery === 'refused')?.revision.questionId;
+}

@@ -12,7 +12,6 @@ export { expect };
 
 /** Each test has a server and a database of its own, and `/` is the app that talks to them. */
 export const test = base.extend<{ world: World }>({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
   async world({}, provide) {
     const world = await startWorld();
     await provide(world);

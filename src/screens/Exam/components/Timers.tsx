@@ -1,0 +1,74 @@
+import Hourglass from 'lucide-react-native/icons/hourglass';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { MINUTE_MS } from '../../../../core/rules/limits';
+import { formatCountdown } from '../../../../core/text/time';
+import { Icon } from '../../../components/atoms/Icon';
+import { Row } from '../../../components/atoms/Row';
+import { Text } from '../../../components/atoms/Text';
+import { useAnnouncement } from '../../../components/molecules/useAnnouncement';
+import { useServerTime } from '../../../hooks/useServerTime';
+import { radii, spacing, themedStyles } from '../../../theme';
+import type { SittingProps } from '../useSitting';
+
+/** The last five minutes, or the last fifth of a short test. */
+const warningSpan = (totalMs: number): number => Math.min(5 * MINUTE_MS, totalMs / 5);
+
+export function TestTimer({ sitting: { schedule } }: SittingProps): ReactElement {
+  const styles = useStyles();
+  const { startsAt, endsAt } = schedule;
+  const nearlyOver = useServerTime(now => endsAt - now <= warningSpan(endsAt - startsAt));
+  const color = nearlyOver ? 'warning' : 'heading';
+  useAnnouncement(nearlyOver ? 'Time is nearly up. The test will submit itself.' : undefined);
+  return (
+    <Row style={[styles.pill, nearlyOver && styles.warning]}>
+      <Icon icon={nearlyOver ? Hourglass : Timer} size={18} color={color} />
+      <Text role="timer" accessibilityHint="Time left" variant="bar" color={color} tabular>
+        <TimeLeft until={endsAt} />
+      </Text>
+    </Row>
+  );
+}
+
+export function SectionTimer({ closesAt }: { closesAt: number }): ReactElement {
+  const styles = useStyles();
+  const closed = useServerTime(now => now >= closesAt);
+  const nearlyOver = useServerTime(now => closesAt - now <= MINUTE_MS / 2);
+  const color = nearlyOver ? 'warning' : 'info';
+  return (
+    <Row style={[styles.strip, nearlyOver && styles.warning]}>
+      <Icon icon={Hourglass} size={14} color={color} />
+      <Text variant="captionStrong" color={color} tabular>
+        {closed ? (
+          'This section has closed'
+        ) : (
+          <>
+            This section closes in <TimeLeft until={closesAt} />
+          </>
+        )}
+      </Text>
+    </Row>
+  );
+}
+
+/** The only part of the exam that a tick redraws. */
+function TimeLeft({ until }: { until: number }): string {
+  return useServerTime(now => formatCountdown(until - now));
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  pill: {
+    gap: 6,
+    paddingHorizontal: 12,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.inset,
+  },
+  strip: {
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    backgroundColor: colors.infoBg,
+  },
+  warning: { backgroundColor: colors.warningBg },
+}));

@@ -1,0 +1,27 @@
+import { useStore } from 'zustand';
+import { useShallow } from 'zustand/shallow';
+import { isAttempted } from '../../../core/rules/answers';
+import type { PlacedQuestion } from '../../../core/rules/schedule';
+import type { Sitting } from '../../services/attempt/sitting';
+
+export interface SittingProps {
+  sitting: Sitting;
+}
+
+export interface QuestionProps extends SittingProps {
+  current: PlacedQuestion;
+}
+
+export function useProgress(
+  sitting: Sitting,
+): Record<'answered' | 'unanswered' | 'marked', number> {
+  return useStore(
+    sitting.state,
+    useShallow(({ answers }) => {
+      const revisions = Object.values(answers).map(({ revision }) => revision);
+      const answered = revisions.filter(({ value }) => isAttempted(value)).length;
+      const marked = revisions.filter(({ markedForReview }) => markedForReview).length;
+      return { answered, marked, unanswered: sitting.questions.length - answered };
+    }),
+  );
+}

@@ -1,0 +1,34 @@
+import Lock from 'lucide-react-native/icons/lock';
+import type { ReactElement } from 'react';
+import type { AssignedTest } from '../../../../core/contract';
+import { formatDayAndTime, formatWait } from '../../../../core/text/time';
+import { Button } from '../../../components/atoms/Button';
+import { Card } from '../../../components/atoms/Card';
+import { Chip } from '../../../components/atoms/Chip';
+import { DateTile } from '../../../components/atoms/DateTile';
+import { Row } from '../../../components/atoms/Row';
+import { CheckChips } from '../../../components/molecules/CheckChips';
+import { ListRow } from '../../../components/molecules/ListRow';
+import { useServerTime } from '../../../hooks/useServerTime';
+
+export function UpcomingCard({ test }: { test: AssignedTest }): ReactElement {
+  const opening = useServerTime(now => formatDayAndTime(test.windowStart, now));
+  return (
+    <Card role="group" aria-label={test.title}>
+      <ListRow
+        leading={<DateTile instant={test.windowStart} />}
+        title={test.title}
+        subtitle={`${opening} · ${test.durationMin} min`}
+      />
+      <CheckChips test={test} />
+      <Row wraps spread>
+        <Countdown until={test.windowStart} />
+        <Button label="Start" icon={Lock} compact disabled onPress={() => {}} />
+      </Row>
+    </Card>
+  );
+}
+
+function Countdown({ until }: { until: number }): ReactElement {
+  return <Chip tone="info" label={`Opens in ${useServerTime(now => formatWait(until, now))}`} />;
+}

@@ -1,0 +1,135 @@
+import type { Locator } from '@playwright/test';
+import { drag, mcq, section } from '../../dev/seed/questions';
+import { attemptRecord } from '../support/attemptRecord';
+import { sampleExam } from '../support/sampleExam';
+import { button, sitNewTest, touchAndHold } from './support/exam';
+import { expect, openAs, test } from './support/fixtures';
+
+const { questions, sections } = sampleExam();
+
+test('a whole exam can be sat by keyboard alone', { tag: '@a11y' }, async ({ page, world }) => {
+  const { user, attemptId } = await world.enrol(await world.addTest({ sections }));
+  await openAs(page, world, user);
+
+  async function tabTo(target: Locator, keys = ' ') {
+    await expect(target).toBeEnabled();
+    for (
+      let tabs = 0;
+      tabs < 30 && !(await target.evaluate(element => element.matches(':focus')));
+      tabs++
+    ) {
+      await page.keyboard.press('Tab');
+    }
+    await expect(target).toBeFocused();
+    await page.keyboard.type(keys);
+  }
+  async function press(...names: string[]) {
+    for (const name of names) {
+      await tabTo(button(page, name));
+    }
+  }
+
+  await press('Begin', 'Start Test');
+  await tabTo(page.getByRole('radio', { name: 'Mercury' }));
+  await tabTo(page.getByRole('switch', { name: 'Mark for review' }));
+  await press('Next');
+  await tabTo(page.getByRole('checkbox', { name: 'Velocity' }));
+  await tabTo(page.getByRole('checkbox', { name: 'Force' }));
+  await press('Next');
+  await tabTo(page.getByRole('textbox'), 'Hz');
+  await press('Next');
+  await tabTo(page.getByRole('textbox', { name: 'Blank 1' }), 'Mass');
+  await tabTo(page.getByRole('textbox', { name: 'Blank 2' }), 'acceleration');
+  await press(
+    'Next',
+    'Dispersion',
+    'A rainbow: empty',
+    'Refraction',
+    'A bent straw: empty',
+    'Next',
+  );
+  await tabTo(page.getByRole('textbox'), 'Scattering.');
+  await press('Submit');
+  await expect(page.getByRole('dialog')).toContainText(/6 answered.*1 marked.*1 unanswered/);
+  await press('Submit now');
+
+  await expect(page.getByRole('heading', { name: 'Results' })).toBeVisible();
+  expect((await attemptRecord(world, attemptId)).score).toBe(20);
+});
+
+test('tokens can be dragged in, swapped and taken out, by finger and by mouse', async ({
+  page,
+  world,
+}) => {
+  await sitNewTest(page, world, { sections: [section('Optics', [questions.drag])] });
+  const dragOnto = async (name: string, destination: Locator) =>
+    (await touchAndHold(page, button(page, name))).dropOn(destination);
+
+  await dragOnto('Refraction', button(page, 'A rainbow: empty'));
+  await button(page, 'Dispersion').dragTo(button(page, 'A bent straw: empty'), {
+    steps: 5,
+    force: true,
+  });
+  await button(page, 'A rainbow: Refraction').dragTo(button(page, 'A bent straw: Dispersion'), {
+    steps: 5,
+    force: true,
+  });
+  await dragOnto('A bent straw: Refraction', page.getByRole('group', { name: 'Tokens' }));
+
+  await expect(button(page, 'A rainbow: Dispersion')).toBeVisible();
+  await expect(button(page, 'A bent straw: empty')).toBeVisible();
+});
+
+test('a token held at the edge scrolls to a slot that was out of view', async ({ page, world }) => {
+  const squares = Object.fromEntries(
+    Array.from({ length: 14 }, (_, index) => [`${index + 2} squared`, String((index + 2) ** 2)]),
+  );
+  await sitNewTest(page, world, { sections: [section('Squares', [drag('Match them.', squares)])] });
+
+  const finger = await touchAndHold(page, button(page, '4'));
+  await expect(button(page, '2 squared: empty')).not.toBeInViewport();
+  await finger.moveTo(page.getByRole('timer'));
+  await expect(page.getByRole('heading', { name: 'Question 1' })).toBeInViewport({ ratio: 1 });
+  await finger.dropOn(button(page, '2 squared: empty'));
+
+  await expect(button(page, '2 squared: 4')).toBeVisible();
+});
+
+test('writing stops at the limit, and clearing it can be undone', async ({ page, world }) => {
+  await sitNewTest(page, world, {
+    sections: [section('Sky', [{ ...questions.paragraph, maxChars: 10 }])],
+  });
+  const answer = page.getByRole('textbox');
+  await answer.pressSequentially('Scattering of light');
+  await expect(page.getByText('10 / 10 characters')).toBeVisible();
+
+  await button(page, 'Clear answer').click();
+  await expect(page.getByText('0/1 answered')).toBeVisible();
+  await button(page, 'Undo clear').click();
+
+  await expect(answer).toHaveValue('Scattering');
+});
+
+test('a long paper’s palette reaches the last question, and opens there again', async ({
+  page,
+  world,
+}) => {
+  await sitNewTest(page, world, {
+    sections: [
+      section(
+        'Many',
+        Array.from({ length: 300 }, () => mcq('Pick one.', ['*Yes', 'No'])),
+      ),
+    ],
+  });
+  await button(page, /All questions$/).click();
+  await button(page, /^Question 9,/).hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 3000);
+    await button(page, /^Question 300,/).click({ timeout: 1000 });
+  }).toPass();
+
+  await button(page, /All questions$/).click();
+
+  await expect(button(page, 'Question 300, unanswered, current')).toBeInViewport();
+});
