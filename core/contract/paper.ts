@@ -15,7 +15,8 @@ const minutesSchema = z
 
 const choicesSchema = z.array(z.object({ id: idSchema, text: textSchema(1000) })).max(MAX_PARTS);
 const slotsSchema = z.array(z.object({ id: idSchema, label: textSchema(1000) })).max(MAX_PARTS);
-const upTo = (most: number): z.ZodInt => z.int().min(1).max(most);
+const upTo = (most: number): z.ZodInt =>
+  z.int('Enter a whole number').min(1, 'Enter at least 1').max(most, `Enter at most ${most}`);
 
 const common = z.object({
   id: idSchema,
@@ -31,7 +32,10 @@ export const questionSchemas = {
   short: common.extend({ type: z.literal('short'), maxChars: upTo(MAX_CHARS.short) }),
   paragraph: common.extend({ type: z.literal('paragraph'), maxChars: upTo(MAX_CHARS.paragraph) }),
   long: common.extend({ type: z.literal('long'), maxChars: upTo(MAX_CHARS.long) }),
-  fill: common.extend({ type: z.literal('fill'), blanks: z.int().min(0).max(MAX_PARTS) }),
+  fill: common.extend({
+    type: z.literal('fill'),
+    blanks: z.int().min(0).max(MAX_PARTS, `Use at most ${MAX_PARTS} blanks`),
+  }),
   drag: common.extend({ type: z.literal('drag'), slots: slotsSchema, tokens: choicesSchema }),
 };
 

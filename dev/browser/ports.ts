@@ -3,9 +3,10 @@ import { systemTime } from '../../src/platform/systemTime';
 import type { Ports } from '../../src/services/ports';
 import { camera } from './adapters/camera';
 import { recordedHold, resetDeviceState } from './adapters/deviceState';
+import { keystore } from './adapters/keystore';
 import { http, network } from './adapters/network';
 import { share } from './adapters/share';
-import { keystore, storage } from './adapters/storage';
+import { storage } from './adapters/storage';
 
 /** Defined in the Vite config. */
 declare const SERVER_PUBLIC_KEY: string;

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { FAKE_CAMERA_ARGS } from './support/camera';
 import { chromiumLaunchOptions } from './support/chromium';
 
 export default defineConfig({
@@ -16,7 +17,10 @@ export default defineConfig({
     hasTouch: true,
     locale: 'en-GB',
     timezoneId: 'Europe/London',
-    launchOptions: chromiumLaunchOptions,
+    launchOptions: {
+      ...chromiumLaunchOptions,
+      args: [...chromiumLaunchOptions.args, ...FAKE_CAMERA_ARGS],
+    },
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },
