@@ -5,6 +5,7 @@ import { queueMail } from '../mail/outbox';
 import type { Context } from '../services';
 import type { CodePurpose } from './tables';
 
+// Wider than a proctor code's, because anyone may guess at every account's reset code.
 const CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTUVWXYZ23456789';
 
 const WORDING: Record<CodePurpose, { subject: string; action: string }> = {

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Button } from '../atoms/Button';
+import { Row } from '../atoms/Row';
 import { Text } from '../atoms/Text';
 
 interface FooterLinkProps {
@@ -13,15 +14,15 @@ interface FooterLinkProps {
 
 export function FooterLink({ question, ...buttonProps }: FooterLinkProps): ReactElement {
   return (
-    <View style={styles.row}>
+    <Row wraps style={styles.row}>
       <Text color="muted" centered>
         {question}
       </Text>
       <Button variant="plain" {...buttonProps} />
-    </View>
+    </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'center' },
+  row: { gap: 0, justifyContent: 'center' },
 });
