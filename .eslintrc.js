@@ -26,6 +26,8 @@ const deviceLibraries = ban('Reach the device through a port.', [
   'react-native-vision-camera',
 ]);
 
+const needingV8 = ban('It parses dates in a way that Hermes cannot.', ['dayjs/plugin/timezone']);
+
 const app = ['./src', './App.tsx', './index.js'];
 const zones = [
   { target: [...app, './core', './server'], from: ['./dev', './test', './bench', './scripts'] },
@@ -107,14 +109,14 @@ module.exports = {
       excludedFiles: tests,
       rules: {
         ...hermesRules,
-        ...banImports(nodeModules, deviceLibraries),
+        ...banImports(nodeModules, needingV8, deviceLibraries),
         'react-native/no-color-literals': 'error',
       },
     },
     {
       files: ['core/**', 'src/services/**'],
       excludedFiles: tests,
-      rules: banImports(nodeModules, deviceLibraries, userInterface),
+      rules: banImports(nodeModules, needingV8, deviceLibraries, userInterface),
     },
     { files: ['src/services/device/**'], excludedFiles: tests, rules: banImports(nodeModules) },
     {

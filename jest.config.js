@@ -33,6 +33,7 @@ module.exports = {
       displayName: 'native',
       preset: '@react-native/jest-preset',
       testMatch: ['<rootDir>/**/*.test.tsx'],
+      setupFiles: ['react-native-gesture-handler/jestSetup'],
       modulePathIgnorePatterns: ['<rootDir>/server/dist/'],
       transform: { '\\.(m?js|tsx?)$': 'babel-jest' },
       transformIgnorePatterns: transformOnly([...esModulesOnly, ...untranspiledNative]),

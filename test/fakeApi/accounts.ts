@@ -1,12 +1,16 @@
 import { randomUUID } from 'node:crypto';
-import { ApiError } from '../../core/contract';
+import { ApiError, PROCTOR_LOCKED_MESSAGE } from '../../core/contract';
 import type { ErrorCode } from '../../core/contract';
 import type { FakeHandlers, FakeUser, Records } from './records';
 
 const INSTITUTION_ID = randomUUID();
 
 export function refuse(code: ErrorCode, details = {}): never {
-  throw new ApiError(code, `The fake refused: ${code}`, details);
+  throw new ApiError(
+    code,
+    code === 'proctor_locked' ? PROCTOR_LOCKED_MESSAGE : `The fake refused: ${code}`,
+    details,
+  );
 }
 
 export function addUser(

@@ -16,6 +16,8 @@ interface ListRowProps {
   leading?: ReactNode;
   /** Takes the chevron's place. */
   trailing?: ReactNode;
+  /** Without a frame of its own, for use inside a card. */
+  bare?: boolean;
   onPress?(): void;
 }
 
@@ -26,9 +28,11 @@ export function ListRow({
   tone,
   leading,
   trailing,
+  bare,
   onPress,
 }: ListRowProps): ReactElement {
-  const { row } = useRowStyles();
+  const styles = useRowStyles();
+  const row = [styles.row, bare && styles.bare];
   const content = (
     <>
       {icon ? <IconTile icon={icon} tone={tone} /> : leading}

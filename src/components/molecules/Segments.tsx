@@ -21,11 +21,16 @@ export function Segments<Value extends string>({
   const styles = useStyles();
   const scroller = useRef<ScrollView>(null);
   const [trackWidth, setTrackWidth] = useState(0);
-  const [centres, setCentres] = useState<Record<string, number>>({});
-  const offset = Math.max(0, (centres[value] ?? 0) - trackWidth / 2);
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const earlier = items.slice(
+    0,
+    items.findIndex(item => item.value === value),
+  );
+  const left = earlier.reduce((sum, item) => sum + (widths[item.value] ?? 0), 0);
+  const offset = Math.max(0, left - (trackWidth - (widths[value] ?? 0)) / 2);
 
   useEffect(() => {
-    scroller.current?.scrollTo({ x: offset });
+    scroller.current?.scrollTo({ x: offset, animated: false });
   }, [offset]);
 
   return (
@@ -50,7 +55,7 @@ export function Segments<Value extends string>({
               disabled={item.disabled}
               onPress={() => onChange(item.value)}
               onLayout={({ nativeEvent: { layout } }) =>
-                setCentres(known => ({ ...known, [item.value]: layout.x + layout.width / 2 }))
+                setWidths(known => ({ ...known, [item.value]: layout.width }))
               }
               style={[styles.tab, item.disabled && styles.disabled]}
             >

@@ -11,5 +11,6 @@ export const useRowStyles = themedStyles(({ colors }) => ({
     borderColor: colors.hairline,
     backgroundColor: colors.card,
   },
+  bare: { padding: 0, borderWidth: 0 },
   disabled: { opacity: 0.65 },
 }));

@@ -53,7 +53,7 @@ export function QuestionControls({
       </Touchable>
       <Button
         label={next ? 'Next' : 'Review'}
-        trailingIcon={ChevronRight}
+        trailingIcon={next && ChevronRight}
         capsule
         compact
         style={styles.step}

@@ -18,6 +18,7 @@ export function CompletedCard({ test }: { test: AssignedTest }): ReactElement {
     return (
       <Card>
         <ListRow
+          bare
           leading={<DateTile instant={test.windowEnd} />}
           title={title}
           subtitle="Closed before you started"
@@ -39,6 +40,7 @@ export function CompletedCard({ test }: { test: AssignedTest }): ReactElement {
   return (
     <Card onPress={() => stack.navigate('Results', { attemptId: attempt.id })}>
       <ListRow
+        bare
         title={title}
         subtitle={details.filter(Boolean).join(' · ')}
         trailing={<Icon icon={ChevronRight} color="muted" />}

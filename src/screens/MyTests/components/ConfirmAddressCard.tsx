@@ -17,6 +17,7 @@ export function ConfirmAddressCard(): ReactElement {
   return (
     <Card highlighted>
       <ListRow
+        bare
         icon={MailCheck}
         tone="info"
         title="Confirm your e-mail address"

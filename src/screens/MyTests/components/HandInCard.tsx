@@ -27,6 +27,7 @@ export function HandInCard({ test }: { test: AssignedTest }): ReactElement {
   return (
     <Card role="group" aria-label={test.title}>
       <ListRow
+        bare
         icon={TimerOff}
         tone="warning"
         title={test.title}

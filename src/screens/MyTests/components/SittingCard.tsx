@@ -19,6 +19,7 @@ export function SittingCard({ sitting }: { sitting: Sitting }): ReactElement {
   return useStore(sitting.state, stageOf) === 'answering' ? (
     <Card highlighted role="group" aria-label={paper.title}>
       <ListRow
+        bare
         icon={PencilLine}
         tone="success"
         title={paper.title}
@@ -29,6 +30,7 @@ export function SittingCard({ sitting }: { sitting: Sitting }): ReactElement {
   ) : (
     <Card onPress={open}>
       <ListRow
+        bare
         icon={CloudUpload}
         tone="warning"
         title={paper.title}

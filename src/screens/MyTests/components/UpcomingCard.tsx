@@ -16,6 +16,7 @@ export function UpcomingCard({ test }: { test: AssignedTest }): ReactElement {
   return (
     <Card role="group" aria-label={test.title}>
       <ListRow
+        bare
         leading={<DateTile instant={test.windowStart} />}
         title={test.title}
         subtitle={`${opening} · ${test.durationMin} min`}
