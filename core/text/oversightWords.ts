@@ -51,7 +51,7 @@ export function nameOf({ displayName, email }: Person): string {
 
 /** "4 s", "9 min", "3 h" or "2 days". */
 export function formatRoughDuration(milliseconds: number): string {
-  const seconds = Math.max(Math.floor(milliseconds / 1000), 0);
+  const seconds = Math.max(Math.floor(milliseconds / 1000), 1);
   const minutes = Math.floor(seconds / 60);
   const hours = Math.floor(minutes / 60);
   if (hours >= 24) {

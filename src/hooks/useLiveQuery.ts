@@ -14,7 +14,8 @@ export function useLiveQuery<R extends Route>(
   return useApiQuery(route, input, {
     enabled: useIsFocused(),
     staleTime: 0,
-    refetchInterval: REFRESH_EVERY_MS,
+    // Refreshing with no data would keep swapping the error for a skeleton.
+    refetchInterval: ({ state }) => state.data !== undefined && REFRESH_EVERY_MS,
     placeholderData: keepPreviousData,
   });
 }

@@ -1,4 +1,4 @@
-import { routes } from '../../core/contract';
+import { ADMIN_PAGE_SIZE, routes } from '../../core/contract';
 import { MINUTE_MS } from '../../core/rules/limits';
 import { openHall } from '../support/hall';
 import { expect, openAs, skipTime, test } from './support/fixtures';
@@ -36,6 +36,33 @@ test('a lockout appears by itself, and its reset is recorded', async ({ page, wo
   await candidateRow(page, 'Zoe Park').click();
   await showTab(page, 'Session log');
   await expect(page.getByRole('listitem').first()).toContainText(/tries reset.*by Daniel Weiss/);
+});
+
+test('those who need help lead a long list until they have it', async ({ page, world }) => {
+  const hall = await openHall(world);
+  for (let seat = 0; seat < ADMIN_PAGE_SIZE; seat += 1) {
+    await hall.seat(`Seat ${seat}`);
+  }
+  await hall.seat('Zoe New', { confirmed: false });
+  await (await hall.seat('Yuri Gone')).start({ short: 'Hz' });
+  world.clock.advance(33 * MINUTE_MS);
+  await openAs(page, world, hall.adminUser);
+  await openCandidates(page);
+
+  for (const [name, action, confirmation] of [
+    ['Zoe New', 'Confirm address', 'Confirm'],
+    ['Yuri Gone', 'Hand in for them', 'Hand in'],
+  ]) {
+    await candidateRow(page, name).click();
+    await press(page, action);
+    await confirm(page, confirmation);
+    await expect(page.getByText(action)).toBeHidden();
+    await press(page, 'Back');
+  }
+  await expect(candidateRow(page, 'Yuri Gone')).toContainText('4 / 28');
+  await expect(candidateRow(page, 'Zoe New')).toBeHidden();
+  await press(page, 'Next page');
+  await expect(candidateRow(page, 'Zoe New')).toContainText('Not started');
 });
 
 test('the admin admits a candidate with both photos in view', async ({ page, world }) => {

@@ -1,10 +1,8 @@
 import { radii, spacing, themedStyles } from '../../theme';
 
 export const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
   columns: { flexDirection: 'row', gap: spacing.sm },
-  wrapping: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   grow: { flexGrow: 1 },
   action: { flexGrow: 1, flexBasis: 140 },
   photoColumn: { flex: 1, gap: spacing.xs },

@@ -6,6 +6,7 @@ import { cutOff, stall } from './tour';
 import type { Tours } from './tour';
 
 const LONG_NAME = 'Maria de los Ángeles Featherstonehaugh-Venkataraghavan';
+const LONG_ADDRESS = { email: 'maria.featherstonehaugh@ridgeway.test' };
 const ESSAY =
   'Hang a small weight from a metre of string and time twenty swings. Dividing gives the period, and g is 4π² times the length over the period squared.';
 
@@ -26,7 +27,7 @@ export const oversightTours: Tours = {
     await scene('candidates-empty');
 
     await hall.seat('ليلى حسن', { confirmed: false, email: 'layla@ridgeway.test' });
-    await hall.seat(LONG_NAME, { email: 'maria.featherstonehaugh@ridgeway.test' });
+    await hall.seat(LONG_NAME, LONG_ADDRESS);
     await (await hall.seat('प्रिया शर्मा')).start({ short: 'Hz', mcq: mcq.answerKey });
     await hall.finish('Asha Menon', { short: 'Hz', mcq: mcq.answerKey, drag: drag.answerKey });
     await hall.finish('Wen Li', { short: 'Hz', long: ESSAY });
@@ -53,7 +54,7 @@ export const oversightTours: Tours = {
 
   async 'locked candidate'({ page, world, scene }) {
     const hall = await openHall(world, { faceCheckRequired: true });
-    await (await hall.seat(LONG_NAME)).failFaceCheck();
+    await (await hall.seat(LONG_NAME, LONG_ADDRESS)).failFaceCheck();
     await openAs(page, world, hall.adminUser);
     await openCandidates(page);
     await candidateRow(page, LONG_NAME).click();
@@ -110,7 +111,7 @@ export const oversightTours: Tours = {
     await press(page, 'Back');
     for (const leaver of [
       await hall.finish('Asha Menon', {}, { email: 'asha@ridgeway.test' }),
-      await hall.finish(LONG_NAME, { long: ESSAY }),
+      await hall.finish(LONG_NAME, { long: ESSAY }, LONG_ADDRESS),
     ]) {
       await leaver.call(routes.requestDeletion, {});
     }

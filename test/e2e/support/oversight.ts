@@ -2,9 +2,9 @@ import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import type { Page } from '@playwright/test';
 import { parseMarks } from '../../support/hall';
+import { button } from './exam';
 
-export const press = (page: Page, name: string) =>
-  page.getByRole('button', { name, exact: true }).click();
+export const press = (page: Page, name: string) => button(page, name).click();
 export const confirm = (page: Page, name: string) =>
   page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 export const showTab = (page: Page, name: string) => page.getByRole('tab', { name }).click();
@@ -12,7 +12,7 @@ export const candidateRow = (page: Page, name: string) => page.getByRole('button
 
 /** From the admin's list of tests. The helpers below start and end on the screen that this opens. */
 export async function openCandidates(page: Page, title = 'Physics Midterm') {
-  await page.getByRole('button', { name: title }).click();
+  await press(page, `Candidates: ${title}`);
 }
 
 export async function resetLockedCandidate(page: Page, name: string) {

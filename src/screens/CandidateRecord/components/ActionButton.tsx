@@ -1,6 +1,6 @@
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useState } from 'react';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { routes } from '../../../../core/contract';
 import type { ActionRequest } from '../../../../core/contract';
 import { ACTION_WORDS } from '../../../../core/text/oversightWords';
@@ -18,7 +18,7 @@ interface ActionButtonProps {
   label: string;
   variant?: ButtonVariant;
   /** Asked first, for an action that cannot be taken back. */
-  question?: { title: string; message: string; confirmLabel: string };
+  question?: { title: string; message: string; confirmLabel: string; children?: ReactNode };
 }
 
 export function ActionButton({

@@ -7,6 +7,7 @@ import { isAttempted } from '../../../../core/rules/answers';
 import { formatNumber } from '../../../../core/text/words';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
+import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Pager } from '../../../components/molecules/Pager';
@@ -52,12 +53,12 @@ function AnswerCard({ answer }: { answer: ReviewedAnswer }): ReactElement {
   const { number, question, value, marks, latecomers } = answer;
   return (
     <Card role="group" aria-label={`Question ${number}`}>
-      <View style={styles.wrapping}>
+      <Row wraps>
         <Text variant="cardTitle" heading style={styles.grow}>
           Question {number}
         </Text>
         <MarksChip {...answer} />
-      </View>
+      </Row>
       <Text>{question.prompt}</Text>
       {!latecomers.some(({ counted }) => counted) && (
         <View style={styles.answer}>

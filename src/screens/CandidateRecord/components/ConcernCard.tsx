@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { Card } from '../../../components/atoms/Card';
 import type { IconComponent } from '../../../components/atoms/Icon';
 import { IconTile } from '../../../components/atoms/IconTile';
+import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import type { Tone } from '../../../theme';
 import { useStyles } from '../styles';
@@ -27,15 +27,15 @@ export function ConcernCard({
   const styles = useStyles();
   return (
     <Card role="group" aria-label={title}>
-      <View style={styles.row}>
+      <Row>
         <IconTile icon={icon} tone={tone} />
         <Text variant="cardTitle" heading style={styles.fill}>
           {title}
         </Text>
-      </View>
+      </Row>
       <Text>{message}</Text>
       {children}
-      {actions && <View style={styles.wrapping}>{actions}</View>}
+      {actions && <Row wraps>{actions}</Row>}
     </Card>
   );
 }

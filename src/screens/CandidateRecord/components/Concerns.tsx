@@ -3,7 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
-import type { CandidateRecord } from '../../../../core/contract';
+import type { CandidateRecord, FlagKind } from '../../../../core/contract';
 import { FLAG_WORDS } from '../../../../core/text/oversightWords';
 import { counted } from '../../../../core/text/words';
 import { Notice } from '../../../components/molecules/Notice';
@@ -12,11 +12,21 @@ import { ConcernCard } from './ConcernCard';
 import { FaceCard } from './FaceCard';
 import { LatecomersCard } from './LatecomersCard';
 
+const FLAGS_WITH_A_CARD: FlagKind[] = ['late_answers', 'answers_after_hand_in'];
+
 /** Whatever about this attempt the admin should settle or know. */
 export function Concerns({ record }: { record: CandidateRecord }): ReactElement {
-  const { attemptId, needs, flags, lastCaptureId } = record;
+  const { attemptId, needs, lastCaptureId } = record;
+  const flags = record.flags.filter(flag => !FLAGS_WITH_A_CARD.includes(flag));
   return (
     <>
+      {flags.length > 0 && (
+        <Notice
+          icon={Flag}
+          title="Flagged"
+          message={flags.map(flag => FLAG_WORDS[flag]).join('\n')}
+        />
+      )}
       {needs.includes('proctor_locked') && (
         <ConcernCard
           icon={Lock}
@@ -76,13 +86,6 @@ export function Concerns({ record }: { record: CandidateRecord }): ReactElement 
         <LatecomersCard key={latecomers.arrival} record={record} latecomers={latecomers} />
       ))}
       {lastCaptureId !== null && <FaceCard record={record} captureId={lastCaptureId} />}
-      {flags.length > 0 && (
-        <Notice
-          icon={Flag}
-          title={counted(flags.length, 'flag')}
-          message={flags.map(flag => FLAG_WORDS[flag]).join('\n')}
-        />
-      )}
     </>
   );
 }

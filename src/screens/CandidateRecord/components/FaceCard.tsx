@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { ReactElement } from 'react';
 import { Image, View } from 'react-native';
 import { routes } from '../../../../core/contract';
-import type { CandidateRecord } from '../../../../core/contract';
+import type { CandidateRecord, ReplyOf } from '../../../../core/contract';
 import { CHECK_LIFETIME_MS, FACE_PASS_SCORE, MINUTE_MS } from '../../../../core/rules/limits';
 import { Text } from '../../../components/atoms/Text';
 import { ListRow } from '../../../components/molecules/ListRow';
@@ -25,7 +25,6 @@ interface FaceCardProps {
 }
 
 export function FaceCard({ record, captureId }: FaceCardProps): ReactElement {
-  const styles = useStyles();
   const { attemptId } = record;
   const locked = record.needs.includes('face_locked');
   const [opened, setOpened] = useState(false);
@@ -69,7 +68,7 @@ export function FaceCard({ record, captureId }: FaceCardProps): ReactElement {
                 attemptId={attemptId}
                 request={{ action: 'admit_face', captureId }}
                 label="Admit"
-                question={ADMIT_QUESTION}
+                question={{ ...ADMIT_QUESTION, children: <Comparison {...query.data} /> }}
               />
             )}
           </>
@@ -77,19 +76,28 @@ export function FaceCard({ record, captureId }: FaceCardProps): ReactElement {
       }
     >
       <Fetched query={query} what="the photos">
-        {({ profilePhoto, capture, score }) => (
-          <>
-            <View style={styles.columns}>
-              <Photo label="Profile photo" jpeg={profilePhoto} />
-              <Photo label="Last capture" jpeg={capture} />
-            </View>
-            <Text variant="caption" color="muted" centered>
-              Match score {Math.floor(score * 100)} of 100. A pass needs {FACE_PASS_SCORE * 100}.
-            </Text>
-          </>
-        )}
+        {comparison => <Comparison {...comparison} />}
       </Fetched>
     </ConcernCard>
+  );
+}
+
+function Comparison({
+  profilePhoto,
+  capture,
+  score,
+}: ReplyOf<typeof routes.faceComparison>): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.columns}>
+        <Photo label="Profile photo" jpeg={profilePhoto} />
+        <Photo label="Last capture" jpeg={capture} />
+      </View>
+      <Text variant="caption" color="muted" centered>
+        Match score {Math.floor(score * 100)} of 100. A pass needs {FACE_PASS_SCORE * 100}.
+      </Text>
+    </>
   );
 }
 

@@ -15,6 +15,7 @@ import {
 import { formatDayAndTime } from '../../../../core/text/time';
 import { Card } from '../../../components/atoms/Card';
 import { IconTile } from '../../../components/atoms/IconTile';
+import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Pager } from '../../../components/molecules/Pager';
@@ -67,7 +68,7 @@ function Entry({ entry }: { entry: HistoryEntry }): ReactElement {
   const styles = useStyles();
   const when = useServerTime(now => formatDayAndTime(entry.at, now));
   return (
-    <View accessible role="listitem" style={styles.row}>
+    <Row accessible role="listitem">
       <IconTile {...TILES[entry.source]} />
       <View style={styles.fill}>
         <Text variant="label" color="heading">
@@ -77,6 +78,6 @@ function Entry({ entry }: { entry: HistoryEntry }): ReactElement {
           {entry.source === 'admin' ? `${when} · ${byAdmin(entry.adminName)}` : when}
         </Text>
       </View>
-    </View>
+    </Row>
   );
 }

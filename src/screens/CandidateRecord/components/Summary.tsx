@@ -8,6 +8,7 @@ import { Avatar } from '../../../components/atoms/Avatar';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
 import { StatTile } from '../../../components/atoms/StatTile';
+import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { useServerTime } from '../../../hooks/useServerTime';
 import type { Tone } from '../../../theme';
@@ -25,7 +26,7 @@ export function Summary({ record }: { record: CandidateRecord }): ReactElement {
   const { status, test, score, deadline } = record;
   return (
     <Card>
-      <View style={styles.row}>
+      <Row>
         <Avatar name={nameOf(record)} size={48} />
         <View style={styles.fill}>
           <Text variant="bar" heading>
@@ -37,11 +38,11 @@ export function Summary({ record }: { record: CandidateRecord }): ReactElement {
             </Text>
           )}
         </View>
-      </View>
-      <View style={styles.wrapping}>
+      </Row>
+      <Row wraps>
         <Chip label={STATUS_WORDS[status]} tone={STATUS_TONES[status]} />
         {record.gradingPending && <Chip label="Grading pending" tone="note" />}
-      </View>
+      </Row>
       {deadline !== null && (
         <View style={styles.columns}>
           <StatTile
@@ -90,13 +91,13 @@ function Moment({ label, at, format = formatDayAndTime }: MomentProps): ReactEle
   const styles = useStyles();
   const shown = useServerTime(now => at !== null && format(at, now));
   return shown ? (
-    <View style={styles.wrapping}>
+    <Row wraps>
       <Text variant="caption" color="muted" style={styles.grow}>
         {label}
       </Text>
       <Text variant="captionStrong" tabular>
         {shown}
       </Text>
-    </View>
+    </Row>
   ) : null;
 }

@@ -10,6 +10,7 @@ import { formatDayAndTime } from '../../../../core/text/time';
 import { Avatar } from '../../../components/atoms/Avatar';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
+import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { Notice } from '../../../components/molecules/Notice';
 import { ConfirmDialog } from '../../../components/organisms/ConfirmDialog';
@@ -36,7 +37,7 @@ export function RequestCard({ request }: { request: DeletionRequest }): ReactEle
   });
   return (
     <Card role="group" aria-label={nameOf(request)}>
-      <View style={styles.person}>
+      <Row>
         <Avatar name={nameOf(request)} />
         <View style={styles.names}>
           <Text variant="cardTitle">{nameOf(request)}</Text>
@@ -47,7 +48,7 @@ export function RequestCard({ request }: { request: DeletionRequest }): ReactEle
             {ROLE_WORDS[role]} · {when}
           </Text>
         </View>
-      </View>
+      </Row>
       {obstacle ? (
         <Notice tone="warning" icon={Hourglass} message={obstacle} />
       ) : (
@@ -64,7 +65,7 @@ export function RequestCard({ request }: { request: DeletionRequest }): ReactEle
         icon={Trash}
         tone="danger"
         title="Erase this account?"
-        message={`The account ${email} goes, with its photos, answers, results and logs. Only nameless scores stay, so that no rank moves. This cannot be undone.`}
+        message={`This erases ${email} with its photos, answers, results and logs. Only nameless scores stay, so that no rank moves. This cannot be undone.`}
         confirmLabel="Erase"
         confirmVariant="destructive"
         onCancel={() => setAsking(false)}

@@ -3,10 +3,10 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { AnswerToGrade, GradingProgress } from '../../../../core/contract';
 import { Button } from '../../../components/atoms/Button';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
+import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { FormTextField } from '../../../components/molecules/FormTextField';
 import { Notice } from '../../../components/molecules/Notice';
@@ -53,7 +53,7 @@ export function GradeForm({ header, question, answer, onOpen }: GradeFormProps):
         />
       }
     >
-      <View style={styles.row}>
+      <Row>
         <ProgressBar
           value={gradedCount}
           max={answerCount}
@@ -63,7 +63,7 @@ export function GradeForm({ header, question, answer, onOpen }: GradeFormProps):
         <Text variant="caption" color="muted" tabular>
           {gradedCount}/{answerCount} graded
         </Text>
-      </View>
+      </Row>
       {gradedCount === answerCount && (
         <Notice
           tone="success"
@@ -94,7 +94,7 @@ export function GradeForm({ header, question, answer, onOpen }: GradeFormProps):
         selectTextOnFocus
         onSubmitEditing={save}
       />
-      <View style={styles.shortcuts}>
+      <Row wraps>
         {Object.entries(SHORTCUTS).map(([label, share]) => (
           <Button
             key={label}
@@ -106,7 +106,7 @@ export function GradeForm({ header, question, answer, onOpen }: GradeFormProps):
             onPress={() => award(share)}
           />
         ))}
-      </View>
+      </Row>
       <ConfirmDialog
         visible={exit !== undefined}
         icon={TriangleAlert}

@@ -1,5 +1,4 @@
 import SearchX from 'lucide-react-native/icons/search-x';
-import SquarePen from 'lucide-react-native/icons/square-pen';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -50,12 +49,6 @@ export function CandidateList({ testId, roster, paging }: CandidateListProps): R
         variant={isEmpty ? 'primary' : 'outlined'}
         icon={UserPlus}
         onPress={() => stack.navigate('AssignCandidates', { testId })}
-      />
-      <Button
-        label="Test details"
-        variant="plain"
-        icon={SquarePen}
-        onPress={() => stack.navigate('TestEditor', { testId }, { pop: true })}
       />
     </>
   );

@@ -1,19 +1,18 @@
 import Check from 'lucide-react-native/icons/check';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { routes } from '../../../../core/contract';
 import type { GradingProgress } from '../../../../core/contract';
 import { counted } from '../../../../core/text/words';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
 import { ProgressBar } from '../../../components/atoms/ProgressBar';
+import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { EmptyState } from '../../../components/molecules/EmptyState';
 import { Fetched } from '../../../components/organisms/Fetched';
 import { useLiveQuery } from '../../../hooks/useLiveQuery';
 import { useStack } from '../../../navigation/stack';
-import { styles } from '../styles';
 
 export function GradingList({ testId }: { testId: string }): ReactElement {
   const query = useLiveQuery(routes.gradingProgress, { testId });
@@ -47,10 +46,10 @@ function QuestionCard({
   const { questionId, number, prompt, marks, answerCount, gradedCount } = question;
   return (
     <Card onPress={() => stack.navigate('GradeQuestion', { testId, questionId })}>
-      <View style={styles.spread}>
+      <Row wraps spread>
         <Text variant="cardTitle">Question {number}</Text>
         <ProgressChip {...question} />
-      </View>
+      </Row>
       <Text numberOfLines={2}>{prompt}</Text>
       <ProgressBar value={gradedCount} max={answerCount} label="Answers graded" />
       <Text variant="caption" color="muted">
