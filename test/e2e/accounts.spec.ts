@@ -49,7 +49,7 @@ test('a forgotten password is reset by mail, after a mistyped address', async ({
 
   await button(page, 'Forgot password?').click();
   await button(page, 'Send code').click();
-  await expect(page.getByText(`If x${email} has an account`)).toBeVisible();
+  await expect(page.getByText(`on its way to x${email}`)).toBeVisible();
   await button(page, 'Back').click();
   await field(page, 'E-mail address').fill(email);
   await button(page, 'Send code').click();

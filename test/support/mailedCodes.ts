@@ -5,13 +5,17 @@ import type { Services } from '../../server/src/services';
 import type { World } from './world';
 
 /** Gives each mail that is due one try. */
-export function sendQueuedMail(services: Services) {
-  return runOnce({
+export async function sendQueuedMail(services: Services) {
+  await runOnce({
     pgPool: services.pool,
     logger: jobLogger(services.logger),
     noHandleSignals: true,
     taskList: { [MAIL_TASK]: payload => deliverMail(services, payload) },
   });
+  // The runner returns before it has recorded how its last job ended.
+  const running =
+    'select from graphile_worker.jobs where task_identifier = $1 and locked_at is not null';
+  while ((await services.pool.query(running, [MAIL_TASK])).rowCount) {}
 }
 
 /** The code in the newest mail to this address. */

@@ -33,7 +33,7 @@ test('parallel guesses on two servers get ten tries, whether or not the account 
       rate_limited: 15,
     });
     await expect(signIn(HALL, email.toUpperCase(), DEV_PASSWORD)).rejects.toThrow(
-      'Try again in 15 minutes',
+      'Try again in 15 minutes, or reset your password',
     );
   }
 });

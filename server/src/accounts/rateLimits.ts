@@ -6,11 +6,19 @@ import { counted } from '../../../core/text/words';
 import type { Context } from '../services';
 import type { CodePurpose } from './tables';
 
+interface Limit {
+  points: number;
+  minutes: number;
+  wayOut?: string;
+}
+
+const OR_RESET = ', or reset your password';
+
 export const RATE_LIMITS = {
   /** For one account from one network. */
-  passwordGuesses: { points: 10, minutes: 15 },
+  passwordGuesses: { points: 10, minutes: 15, wayOut: OR_RESET },
   /** For one account from all networks. Past it, each network gets only `FIRST_GUESSES`. */
-  laterPasswordGuesses: { points: 30, minutes: 15 },
+  laterPasswordGuesses: { points: 30, minutes: 15, wayOut: OR_RESET },
   codeGuesses: { points: 5, minutes: 15 },
   codeMails: { points: 5, minutes: 60 },
   /** Every candidate of the largest test may be behind one address, and mistype. */
@@ -63,6 +71,7 @@ function counter(
   limit: keyof typeof RATE_LIMITS,
   ...subject: unknown[]
 ): { spend(): Promise<number>; forgive(): Promise<unknown> } {
+  const { points, minutes, wayOut = '' }: Limit = RATE_LIMITS[limit];
   const limiter = new RateLimiterPostgres({
     storeClient: pool,
     storeType: 'pool',
@@ -70,22 +79,26 @@ function counter(
     tableCreated: true,
     clearExpiredByTimeout: false,
     keyPrefix: limit,
-    points: RATE_LIMITS[limit].points,
-    duration: RATE_LIMITS[limit].minutes * 60,
+    points,
+    duration: minutes * 60,
   });
   const key = secrets.digest('rate limit', limit, ...subject).toString('base64url');
   return {
-    spend: async () => (await limiter.consume(key).catch(refuse)).consumedPoints,
+    spend: async () =>
+      (await limiter.consume(key).catch(rejection => refuse(rejection, wayOut))).consumedPoints,
     forgive: () => limiter.delete(key),
   };
 }
 
-function refuse(rejection: unknown): never {
+function refuse(rejection: unknown, wayOut: string): never {
   if (!(rejection instanceof RateLimiterRes)) {
     throw rejection;
   }
   const wait = counted(Math.max(Math.ceil(rejection.msBeforeNext / MINUTE_MS), 1), 'minute');
-  throw new ApiError('rate_limited', `There have been too many tries. Try again in ${wait}.`);
+  throw new ApiError(
+    'rate_limited',
+    `There have been too many tries. Try again in ${wait}${wayOut}.`,
+  );
 }
 
 /** One IPv6 subscriber holds a whole /64. */

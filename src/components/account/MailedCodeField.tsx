@@ -18,7 +18,7 @@ export function MailedCodeField<Values extends FieldValues>({
     <CodeField
       autoFocus
       label="Code from the e-mail"
-      hint={`It works for ${MAILED_CODE_LIFETIME_MIN} minutes. Look in your spam folder too.`}
+      hint={`It works for ${MAILED_CODE_LIFETIME_MIN} minutes. Check spam too.`}
       ref={field.ref}
       value={field.value}
       error={fieldState.error?.message}

@@ -27,7 +27,7 @@ export function ResetPasswordScreen({
   return mailedTo ? (
     <HeroScreen
       title="Check your e-mail"
-      subtitle={`If ${mailedTo} has an account, a code is on its way`}
+      subtitle={`A code is on its way to ${mailedTo}, if it has an account`}
       onBack={navigation.goBack}
     >
       <NewPasswordForm email={mailedTo} />
