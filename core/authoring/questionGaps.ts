@@ -1,20 +1,31 @@
+import { keyedQuestionSchema } from '../contract';
 import type { KeyedQuestion, KeyedQuestionOf } from '../contract';
-import { fitsQuestion, isAttempted } from '../rules/answers';
+import { BLANK_PATTERN, fitsQuestion, isAttempted } from '../rules/answers';
+import { MAX_PARTS } from '../rules/limits';
 
 /** What a question still lacks, by the field that should say so. */
-export type QuestionGaps = Partial<
+type QuestionGaps = Partial<
   Record<'prompt' | 'options' | 'slots' | 'tokens' | 'answerKey', string>
 >;
 
 export const isBlank = (text: string): boolean => text.trim() === '';
 
 export function countBlanks(prompt: string): number {
-  return prompt.match(/_{3,}/g)?.length ?? 0;
+  return prompt.match(BLANK_PATTERN)?.length ?? 0;
 }
 
 export function gapsIn(question: KeyedQuestion): QuestionGaps {
   const gaps = gapsOfType(question);
   return isBlank(question.prompt) ? { prompt: 'Write the question', ...gaps } : gaps;
+}
+
+/** Gaps and invalid values together, by field, as the question's form shows them. */
+export function errorsIn(question: KeyedQuestion): Partial<Record<string, string>> {
+  const issues = keyedQuestionSchema.safeParse(question).error?.issues ?? [];
+  return {
+    ...gapsIn(question),
+    ...Object.fromEntries(issues.map(({ path, message }) => [path[0], message])),
+  };
 }
 
 function gapsOfType(question: KeyedQuestion): QuestionGaps {
@@ -57,6 +68,9 @@ function shortGaps({ answerKey, maxChars }: KeyedQuestionOf<'short'>): QuestionG
 }
 
 function fillGaps({ prompt, blanks, answerKey }: KeyedQuestionOf<'fill'>): QuestionGaps {
+  if (blanks > MAX_PARTS) {
+    return { prompt: `Use at most ${MAX_PARTS} blanks` };
+  }
   if (blanks === 0 || blanks !== countBlanks(prompt)) {
     return { prompt: 'Write the question, with ___ for each blank' };
   }

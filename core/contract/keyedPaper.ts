@@ -13,7 +13,11 @@ export const keyedQuestionSchema = z.discriminatedUnion('type', [
   short.extend({ answerKey: textSchema(MAX_CHARS.short) }),
   paragraph,
   long,
-  fill.extend({ answerKey: z.array(textSchema(MAX_CHARS.blank)).max(MAX_PARTS) }),
+  fill.extend({
+    answerKey: z
+      .array(textSchema(MAX_CHARS.blank))
+      .max(MAX_PARTS, `Use at most ${MAX_PARTS} blanks`),
+  }),
   drag.extend({ answerKey: z.record(idSchema, idSchema) }),
 ]);
 export type KeyedQuestion = z.infer<typeof keyedQuestionSchema>;

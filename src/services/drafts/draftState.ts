@@ -1,5 +1,5 @@
 import isEqual from 'fast-deep-equal';
-import { invalidValuesIn, publishingProblems } from '../../../core/authoring/problems';
+import { invalidValuesIn, isLockedAt, publishingProblems } from '../../../core/authoring/problems';
 import type { Problem } from '../../../core/authoring/problems';
 import { proctorCodeSchema } from '../../../core/contract';
 import type { AuthoredTest } from '../../../core/contract';
@@ -27,6 +27,10 @@ export function codeToSet({ saved, content, proctorCode }: DraftState): string |
   return content.proctorRequired && !saved.hasProctorCode && proctorCode ? proctorCode : undefined;
 }
 
+export function hasCode(state: DraftState): boolean {
+  return state.saved.hasProctorCode || codeToSet(state) !== undefined;
+}
+
 export function needsSaving(state: DraftState): boolean {
   return state.saved.version === 0 || hasUnsavedWork(state) || codeToSet(state) !== undefined;
 }
@@ -40,6 +44,10 @@ export function invalidValues(state: DraftState): Problem[] {
 }
 
 export function problemsForPublishing(state: DraftState, now: number): Problem[] {
-  const hasCode = state.saved.hasProctorCode || codeToSet(state) !== undefined;
-  return [...invalidValues(state), ...publishingProblems(state.content, hasCode, now)];
+  return [...invalidValues(state), ...publishingProblems(state.content, hasCode(state), now)];
+}
+
+/** The test is published, and the admin has moved its opening into the past. */
+export function locksWhenSaved({ saved, content }: Work, now: number): boolean {
+  return isLockedAt(saved.state !== 'draft', content, now);
 }

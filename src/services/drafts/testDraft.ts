@@ -2,11 +2,11 @@ import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import { mergeEdits } from '../../../core/authoring/merge';
 import type { Side } from '../../../core/authoring/merge';
-import { isApiError, proctorCodeSchema, routes } from '../../../core/contract';
+import { ApiError, isApiError, proctorCodeSchema, routes } from '../../../core/contract';
 import type { AuthoredTest, KeyedSection, TestContent } from '../../../core/contract';
 import type { Api } from '../api/api';
 import type { DraftShelf, Work } from './draftShelf';
-import { codeToSet, hasUnsavedWork, needsSaving } from './draftState';
+import { codeToSet, hasUnsavedWork, invalidValues, needsSaving } from './draftState';
 import type { DraftState } from './draftState';
 
 /** One test in the editor. Every change is kept on the device until the server has it. */
@@ -116,6 +116,10 @@ export class TestDraft {
   private async send(): Promise<void> {
     if (this.current.clash || !needsSaving(this.current)) {
       return;
+    }
+    const [invalid] = invalidValues(this.current);
+    if (invalid) {
+      throw new ApiError('invalid_request', `A value needs correcting. ${invalid.message}.`);
     }
     const { saved, content } = this.current;
     const code = proctorCodeSchema.optional().parse(codeToSet(this.current));

@@ -1,0 +1,53 @@
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import CalendarX from 'lucide-react-native/icons/calendar-x';
+import type { ReactElement } from 'react';
+import { outlineOf, totalsOf } from '../../../../core/rules/outline';
+import { formatDateAndTime, formatZone } from '../../../../core/text/localTime';
+import { Card } from '../../../components/atoms/Card';
+import { Chip } from '../../../components/atoms/Chip';
+import { StatTile } from '../../../components/atoms/StatTile';
+import { Row } from '../../../components/atoms/Row';
+import { Text } from '../../../components/atoms/Text';
+import { CheckChips } from '../../../components/molecules/CheckChips';
+import { ListRow } from '../../../components/molecules/ListRow';
+import type { DraftProps } from '../../../hooks/useTestDraft';
+import { useStyles } from '../styles';
+import { ProctorCode } from './ProctorCode';
+
+export function LockedSummary({ draft, state }: DraftProps): ReactElement {
+  const styles = useStyles();
+  const { content } = state.saved;
+  const { windowStart, windowEnd } = content;
+  const { questionCount, totalMarks } = totalsOf(outlineOf(content));
+  return (
+    <>
+      <Card>
+        <Row spread>
+          <Text variant="bar" style={styles.fill}>
+            {content.title}
+          </Text>
+          <Chip label={content.kind === 'full' ? 'Full-length' : 'Sectional'} />
+        </Row>
+        <CheckChips test={content} />
+        <Row>
+          <StatTile value={content.durationMin} label="Minutes" tone="info" />
+          <StatTile value={questionCount} label="Questions" tone="success" />
+          <StatTile value={totalMarks} label="Marks" tone="note" />
+        </Row>
+        {content.proctorRequired && state.saved.state !== 'closed' && (
+          <ProctorCode draft={draft} state={state} />
+        )}
+      </Card>
+      <ListRow
+        icon={CalendarClock}
+        title={`From ${formatDateAndTime(windowStart)}`}
+        subtitle={formatZone(windowStart)}
+      />
+      <ListRow
+        icon={CalendarX}
+        title={`Until ${formatDateAndTime(windowEnd)}`}
+        subtitle={formatZone(windowEnd)}
+      />
+    </>
+  );
+}
