@@ -4,7 +4,8 @@ import { PROCTOR_CODE } from '../support/checkedCandidate';
 import { noFacePhoto, otherPersonPhoto, profilePhoto, samePersonPhoto } from '../support/faces';
 import type { World } from '../support/world';
 import { allowCamera, pointCameraAt, watchIndicator } from './support/camera';
-import { button, enterCode, faceCamera, openChecks, shown, step } from './support/checks';
+import { enterCode, faceCamera, openChecks, shown, step } from './support/checks';
+import { button, submitTest } from './support/exam';
 import { expect, setInFront, skipTime, test } from './support/fixtures';
 
 async function beginCameraTest(page: Page, world: World) {
@@ -18,11 +19,6 @@ async function beginCameraTest(page: Page, world: World) {
   return { ...candidate, indicator };
 }
 
-async function submit(page: Page) {
-  await button(page, 'Submit').click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Submit' }).click();
-}
-
 test('a denied camera prompts for settings and keeps Start disabled @check-2', async ({
   page,
   world,
@@ -31,7 +27,8 @@ test('a denied camera prompts for settings and keeps Start disabled @check-2', a
   await pointCameraAt(await profilePhoto());
   await openChecks(page, world, { cameraRequired: true });
   await expect(shown(page, 'Camera access is needed to take this test')).toBeVisible();
-  await expect(button(page, 'Open Settings')).toBeVisible();
+  await button(page, 'Open Settings').click();
+  await expect(page.locator('html')).toHaveAttribute('data-settings-opened', 'true');
   await expect(button(page, 'Start Test')).toBeDisabled();
 
   await setInFront(page, false);
@@ -75,9 +72,10 @@ test('another person fails the face check, and the candidate passes @check-4', a
   await expect(shown(page, 'Register a profile photo first')).toBeVisible();
   await button(page, 'Register photo').click();
   await button(page, 'Take photo').click();
-  await pointCameraAt(await otherPersonPhoto());
   await button(page, 'Save photo').click();
+  await expect(button(page, 'Capture')).toBeEnabled();
 
+  await faceCamera(page, await otherPersonPhoto());
   await button(page, 'Capture').click();
   await expect(shown(page, 'That didn’t match your profile photo')).toBeVisible();
   await expect(shown(page, '2 attempts left')).toBeVisible();
@@ -97,14 +95,14 @@ test('the camera is off after submitting, and no later use is logged @check-12',
   page,
   world,
 }) => {
-  const { indicator, events } = await beginCameraTest(page, world);
+  const { indicator, events, attempt } = await beginCameraTest(page, world);
   await setInFront(page, false);
   await indicator.expectLit(false);
   await setInFront(page, true);
   await expect(page.getByRole('img', { name: 'Your camera is on' })).toBeVisible();
 
-  await submit(page);
-  await expect(page.getByRole('heading', { name: 'Results' })).toBeVisible();
+  await submitTest(page);
+  await expect.poll(attempt).toMatchObject({ state: 'submitted' });
   await indicator.expectLit(false);
   expect((await indicator.tracks()).map(track => track.kind)).not.toContain('audio');
 
@@ -118,7 +116,7 @@ test('the camera is off after submitting, and no later use is logged @check-12',
 test('submitting offline releases the camera too', async ({ page, world, context }) => {
   const { indicator } = await beginCameraTest(page, world);
   await context.setOffline(true);
-  await submit(page);
+  await submitTest(page);
   await indicator.expectLit(false);
 });
 

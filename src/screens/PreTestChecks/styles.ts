@@ -19,7 +19,6 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   currentDisc: { backgroundColor: colors.primary },
   passedDisc: { backgroundColor: colors.accent },
-  tiles: { flexDirection: 'row', gap: spacing.sm },
+  tiles: { alignItems: 'stretch' },
   section: { gap: spacing.xs, paddingTop: 12, borderTopWidth: 1, borderColor: colors.hairline },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
 }));

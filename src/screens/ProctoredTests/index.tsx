@@ -1,6 +1,7 @@
 import Mail from 'lucide-react-native/icons/mail';
 import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
+import { useTransition } from 'react';
 import type { ReactElement } from 'react';
 import { routes } from '../../../core/contract';
 import { IconButton } from '../../components/atoms/IconButton';
@@ -17,6 +18,7 @@ import { ProctoredTestCard } from './components/ProctoredTestCard';
 export function ProctoredTestsScreen({ navigation }: ScreenProps<'ProctoredTests'>): ReactElement {
   const { email } = useUser();
   const query = useApiQuery(routes.proctoredTests, {});
+  const [refreshing, refresh] = useTransition();
   return (
     <Screen
       header={
@@ -30,8 +32,12 @@ export function ProctoredTestsScreen({ navigation }: ScreenProps<'ProctoredTests
         </HomeHeader>
       }
       banner={<OutOfDateStrip query={query} />}
-      onRefresh={query.refetch}
-      refreshing={query.isRefetching}
+      onRefresh={() =>
+        refresh(async () => {
+          await query.refetch();
+        })
+      }
+      refreshing={refreshing}
     >
       <Fetched query={query} what="the proctored tests">
         {({ tests }) =>

@@ -3,11 +3,9 @@ import type { NewTest } from '../../../dev/seed/records';
 import { checkedCandidate } from '../../support/checkedCandidate';
 import { profilePhoto } from '../../support/faces';
 import type { World } from '../../support/world';
-import { pointCameraAt } from './camera';
+import { pointCameraAt, previewShows } from './camera';
+import { button } from './exam';
 import { expect, openAs, setInFront } from './fixtures';
-
-export const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 
 /** Screens lower in the stack stay in the page. */
 export const shown = (page: Page, text: string | RegExp) =>
@@ -29,7 +27,7 @@ export async function openChecks(
     ...candidate.user,
     profilePhotoId: registered?.profilePhotoRef ?? null,
   });
-  await button(page, /^(Begin|Start)/).click();
+  await button(page, 'Begin checks').click();
   return candidate;
 }
 
@@ -38,10 +36,16 @@ export async function enterCode(page: Page, code: string) {
   await button(page, 'Verify').click();
 }
 
-/** A running stream keeps its picture, so this leaves the app and comes back. */
+/** Stays out of the app until Chromium has closed its camera, and so reads the new picture. */
 export async function faceCamera(page: Page, jpeg: Buffer) {
+  await pointCameraAt(jpeg);
+  const comeBackAndLook = async () => {
+    await setInFront(page, true);
+    const hasChanged = await previewShows(page, jpeg);
+    await setInFront(page, hasChanged);
+    return hasChanged;
+  };
   await setInFront(page, false);
   await expect(page.locator('video')).toHaveCount(0);
-  await pointCameraAt(jpeg);
-  await setInFront(page, true);
+  await expect.poll(comeBackAndLook, { intervals: [250, 500, 1000, 2000, 4000] }).toBe(true);
 }

@@ -13,6 +13,7 @@ import { Chip } from '../../../components/atoms/Chip';
 import { GroupLabel } from '../../../components/atoms/GroupLabel';
 import type { IconComponent } from '../../../components/atoms/Icon';
 import { IconTile } from '../../../components/atoms/IconTile';
+import { Row } from '../../../components/atoms/Row';
 import { StatTile } from '../../../components/atoms/StatTile';
 import { Text } from '../../../components/atoms/Text';
 import { useStyles } from '../styles';
@@ -26,11 +27,11 @@ export function Briefing({ test }: { test: AssignedTest }): ReactElement {
     <>
       <GroupLabel>About this test</GroupLabel>
       <Card>
-        <View style={styles.tiles}>
+        <Row style={styles.tiles}>
           <StatTile tone="success" label="Minutes" value={durationMin} />
           <StatTile tone="info" label="Questions" value={questionCount} />
           <StatTile tone="note" label="Marks" value={totalMarks} />
-        </View>
+        </Row>
         {outline.map(section => (
           <SectionSummary key={section.id} section={section} />
         ))}
@@ -70,14 +71,14 @@ function SectionSummary({ section }: { section: SectionOutline }): ReactElement 
       <Text variant="bodyStrong" color="heading">
         {name}
       </Text>
-      <View style={styles.chips}>
+      <Row wraps>
         <Chip label={counted(questionCount, 'question')} />
         <Chip label={counted(totalMarks, 'mark')} />
         {timeLimitMin !== null && <Chip tone="info" icon={Timer} label={`${timeLimitMin} min`} />}
         {maxNegativeMarks > 0 && (
           <Chip tone="danger" label={`Up to ${formatNumber(-maxNegativeMarks)} if wrong`} />
         )}
-      </View>
+      </Row>
     </View>
   );
 }
