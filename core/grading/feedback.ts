@@ -1,6 +1,7 @@
 import { penaltyOf, sumMarks } from '../rules/outline';
 import { formatDuration } from '../text/duration';
 import { counted, formatNumber } from '../text/words';
+import type { Verdict } from './markAnswer';
 import { judged, tally, worthOf } from './tally';
 import type { MarkedQuestion, MarkedSection, Tally } from './tally';
 
@@ -9,10 +10,14 @@ const MAX_SENTENCES = 4;
 const SLOW_FACTOR = 3;
 const SLOW_FLOOR_SEC = 60;
 
+interface SectionTally extends Tally {
+  name: string;
+}
+
 interface Review {
   questions: MarkedQuestion[];
   overall: Tally;
-  sections: (Tally & { name: string })[];
+  sections: SectionTally[];
 }
 
 /**
@@ -35,10 +40,7 @@ function whatWentWell({ questions, overall, sections }: Review): string | null {
   if (overall.score > 0 && marksMissed(overall) === 0) {
     return `You earned ${outOf(overall)}, without a single slip.`;
   }
-  const best = greatest(
-    sections.filter(section => section.score > 0),
-    section => section.score / marksDecided(section),
-  );
+  const best = strongestOf(sections);
   if (best && sections.length > 1) {
     return `Your best work was in ${best.name}, where you earned ${outOf(best)}.`;
   }
@@ -60,15 +62,24 @@ function whatWentWell({ questions, overall, sections }: Review): string | null {
 
 function whereMarksWent({ overall, sections }: Review): string | null {
   const weakest = greatest(sections, marksMissed);
-  return weakest && sections.length > 1 && overall.attempted > 0 && marksMissed(weakest) > 0
-    ? `${weakest.name} has the most to win back, ${counted(marksMissed(weakest), 'mark')}, so start your revision there.`
-    : null;
+  if (!weakest || sections.length === 1 || overall.attempted === 0 || marksMissed(weakest) === 0) {
+    return null;
+  }
+  const subject = weakest === strongestOf(sections) ? 'That section also' : weakest.name;
+  return `${subject} has the most to win back, ${counted(marksMissed(weakest), 'mark')}, so start your revision there.`;
 }
 
-function negativeMarking({ questions }: Review): string | null {
-  const cost = -tally(judged(questions, 'wrong')).score;
-  return cost > 0
-    ? `Negative marking cost you ${counted(cost, 'mark')}, so rule out an option or two before you guess.`
+function negativeMarking({ questions, overall }: Review): string | null {
+  const penaltiesOf = (verdict: Verdict): number[] =>
+    judged(questions, verdict).flatMap(({ question }) => penaltyOf(question) || []);
+  const paid = penaltiesOf('wrong');
+  const escaped = penaltiesOf('correct');
+  // Unless each size of penalty was both paid and escaped, the sum could point at its questions.
+  const namesNoQuestion = [...new Set([...paid, ...escaped])].every(
+    penalty => paid.includes(penalty) && escaped.includes(penalty),
+  );
+  return paid.length > 0 && (namesNoQuestion || overall.correct === 0)
+    ? `Negative marking cost you ${counted(sumMarks(paid), 'mark')}, so rule out an option or two before you guess.`
     : null;
 }
 
@@ -101,6 +112,13 @@ function spreadOfTime({ questions, overall }: Review): string {
   return seconds >= Math.max(SLOW_FLOOR_SEC, SLOW_FACTOR * othersPace * question.marks)
     ? `Question ${number} took ${formatDuration(seconds)} of your ${formatDuration(total)}; when one holds you up, move on and come back to it.`
     : `You spent ${formatDuration(total)} on ${questions.length} questions, and none held you for more than ${formatDuration(seconds)}.`;
+}
+
+function strongestOf(sections: SectionTally[]): SectionTally | undefined {
+  return greatest(
+    sections.filter(section => section.score > 0),
+    section => section.score / marksDecided(section),
+  );
 }
 
 function marksDecided({ totalMarks, pendingMarks }: Tally): number {
