@@ -1,7 +1,7 @@
 import Clock from 'lucide-react-native/icons/clock';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Result } from '../../../../core/contract';
 import { formatDayAndTime } from '../../../../core/text/time';
 import { counted, formatNumber } from '../../../../core/text/words';
@@ -15,9 +15,14 @@ import { useServerTime } from '../../../hooks/useServerTime';
 import { useStyles } from '../styles';
 
 const NOT_YET = '–';
+/** A longer score is set smaller, to stay inside the ring. */
+const MAX_LARGE_DIGITS = 5;
+/** Past this, three tiles no longer fit side by side. */
+const MAX_ROW_FONT_SCALE = 1.15;
 
 export function ScoreCard({ result }: { result: Result }): ReactNode {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { score, totalMarks, rank, rankOf, percentile } = result;
   const submitted = useServerTime(now => formatDayAndTime(result.submittedAt, now));
   const closes = useServerTime(now => formatDayAndTime(result.windowEnd, now));
@@ -31,7 +36,10 @@ export function ScoreCard({ result }: { result: Result }): ReactNode {
           max={totalMarks}
           label={`Score ${formatNumber(score)} out of ${totalMarks}`}
         >
-          <Text variant="title" maxFontSizeMultiplier={1.2}>
+          <Text
+            variant={String(score).length > MAX_LARGE_DIGITS ? 'bar' : 'title'}
+            maxFontSizeMultiplier={1.2}
+          >
             {formatNumber(score)}
           </Text>
           <Text variant="caption" color="muted" maxFontSizeMultiplier={1.2}>
@@ -56,7 +64,7 @@ export function ScoreCard({ result }: { result: Result }): ReactNode {
           </Text>
         </View>
       </View>
-      <View style={styles.stretchedRow}>
+      <View style={fontScale > MAX_ROW_FONT_SCALE ? styles.stack : styles.stretchedRow}>
         <StatTile label="Accuracy" value={`${result.accuracyPct}%`} tone="success" />
         <StatTile label="Percentile" value={String(percentile ?? NOT_YET)} tone="info" />
         <StatTile label="Rank" value={String(rank ?? NOT_YET)} tone="note" />

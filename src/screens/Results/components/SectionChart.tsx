@@ -43,7 +43,7 @@ export function SectionChart({ sections }: { sections: SectionScore[] }): ReactN
               onPress={() => setChosenId(sectionId === chosenId ? undefined : sectionId)}
             >
               <View style={styles.row}>
-                <Text variant="label" style={styles.fill} numberOfLines={2}>
+                <Text variant="label" style={styles.sectionName} numberOfLines={2}>
                   {name}
                 </Text>
                 <Text variant="captionStrong" tabular>
