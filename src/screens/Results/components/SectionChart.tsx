@@ -38,7 +38,7 @@ export function SectionChart({ sections }: { sections: SectionScore[] }): ReactN
           return (
             <Touchable
               key={sectionId}
-              aria-label={`${name}: ${formatNumber(score)} out of ${total}, ${value}`}
+              aria-expanded={sectionId === chosenId}
               style={styles.sectionBar}
               onPress={() => setChosenId(sectionId === chosenId ? undefined : sectionId)}
             >
