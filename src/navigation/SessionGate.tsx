@@ -45,6 +45,7 @@ function FreshQueries({ children }: { children: ReactNode }): ReactElement {
         },
       }),
   );
+  useEffect(() => () => client.clear(), [client]);
   return <QueryClientProvider client={client}>{children}</QueryClientProvider>;
 }
 

@@ -103,8 +103,10 @@ test('a session that ends mid-exam leads through Sign In back to the answer', as
   world,
 }) => {
   const { user } = await sitNewTest(page, world, { sections });
-  await endSessionsOf(world.context(), user.id);
+  await page.context().setOffline(true);
   await page.getByRole('radio', { name: 'Mercury' }).click();
+  await endSessionsOf(world.context(), user.id);
+  await page.context().setOffline(false);
 
   await signIn(page, user.email);
 

@@ -1,7 +1,7 @@
 import { hash, verify } from '@node-rs/argon2';
 
 // One of OWASP's settings for argon2id, which is the library's default algorithm.
-const COST = { memoryCost: 12 * 1024, timeCost: 3, parallelism: 1 };
+const COST = { memoryCost: 19 * 1024, timeCost: 2, parallelism: 1 };
 
 // Two keyboards can spell one accented letter differently.
 const canonical = (password: string): string => password.normalize('NFC');

@@ -12,9 +12,11 @@ interface RowTextProps {
 export function RowText({ title, subtitle, variant = 'bodyStrong' }: RowTextProps): ReactElement {
   return (
     <View style={styles.lines}>
-      <Text variant={variant}>{title}</Text>
+      <Text variant={variant} style={styles.line}>
+        {title}
+      </Text>
       {subtitle ? (
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" style={styles.line}>
           {subtitle}
         </Text>
       ) : null}
@@ -22,4 +24,8 @@ export function RowText({ title, subtitle, variant = 'bodyStrong' }: RowTextProp
   );
 }
 
-const styles = StyleSheet.create({ lines: { flex: 1 } });
+const styles = StyleSheet.create({
+  lines: { flex: 1 },
+  // An Arabic name stays above its subtitle.
+  line: { textAlign: 'left' },
+});

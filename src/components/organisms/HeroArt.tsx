@@ -13,6 +13,7 @@ import { Text } from '../atoms/Text';
 /** The height at which the measures below are drawn. */
 const DRAWN_HEIGHT = 300;
 const TILE_SIZE = 44;
+const SHORTEST_WITH_TILES = 180;
 
 const tiles = [
   { icon: Timer, across: -118, down: -56 },
@@ -57,14 +58,15 @@ export function HeroArt({ height }: { height: number }): ReactElement {
       </View>
       <View style={[styles.orbit, { height: centre.cy * 2, transform: [{ scale }] }]}>
         <Logo size={104} />
-        {tiles.map(({ icon, across, down }) => (
-          <View
-            key={across}
-            style={[styles.tile, { transform: [{ translateX: across }, { translateY: down }] }]}
-          >
-            <Icon icon={icon} color="heroAccent" />
-          </View>
-        ))}
+        {height >= SHORTEST_WITH_TILES &&
+          tiles.map(({ icon, across, down }) => (
+            <View
+              key={across}
+              style={[styles.tile, { transform: [{ translateX: across }, { translateY: down }] }]}
+            >
+              <Icon icon={icon} color="heroAccent" />
+            </View>
+          ))}
       </View>
       <Text variant="title" color="onHero" centered allowFontScaling={false}>
         Quillseal

@@ -9,6 +9,9 @@ import { IconTile } from '../atoms/IconTile';
 import { RowText } from '../molecules/RowText';
 import { useAnnouncement } from '../molecules/useAnnouncement';
 
+/** Leaves Back, and an exam's timer, in view. */
+const HEADER_CLEARANCE = 56;
+
 const icons = { success: CircleCheck, info: Info, warning: CircleAlert, danger: CircleAlert };
 
 export interface ToastContent {
@@ -22,7 +25,7 @@ export function Toast({ content }: { content?: ToastContent }): ReactElement {
   const { top } = useSafeAreaInsets();
   useAnnouncement(content?.message);
   return (
-    <View aria-live="polite" style={[styles.region, { top: top + spacing.sm }]}>
+    <View aria-live="polite" style={[styles.region, { top: top + HEADER_CLEARANCE }]}>
       {content && (
         <View style={styles.toast}>
           <IconTile icon={icons[content.tone]} tone={content.tone} round />

@@ -1,0 +1,121 @@
+import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { webcrypto } from 'node:crypto';
+import { App } from '../App';
+import { routes } from '../core/contract';
+import type { TestContent } from '../core/contract';
+import { DEV_PUBLIC_KEY } from '../dev/devKeys';
+import { DEV_PROCTOR_CODE } from '../dev/logins';
+import { systemTime } from '../src/platform/systemTime';
+import type { Ports } from '../src/services/ports';
+import { FakeApi } from './fakeApi/fakeApi';
+import { createClient } from './support/client';
+import { memoryKeystore, memoryStorage } from './support/memoryPorts';
+import { publishTo } from './support/publish';
+import { sampleExam } from './support/sampleExam';
+
+// React Native's own components refuse what the browser's forgive, such as text outside <Text>.
+
+const PATIENTLY = { timeout: 20_000 };
+const { questions, sections } = sampleExam();
+const see = (text: string | RegExp) => screen.findByText(text, {}, PATIENTLY);
+async function press(name: string | RegExp, role = 'button') {
+  const control = await screen.findByRole(role, { name, disabled: false }, PATIENTLY);
+  await fireEventAsync.press(control);
+}
+
+// The query cache's timers would otherwise outlive the test.
+beforeEach(() =>
+  jest.useFakeTimers({
+    advanceTimers: true,
+    doNotFake: ['Date', 'performance', 'nextTick', 'queueMicrotask'],
+  }),
+);
+
+async function signInWithTest(settings: Partial<TestContent> = {}) {
+  const api = new FakeApi();
+  const { email, password } = api.addUser('candidate');
+  const admin = await createClient({ http: api });
+  await admin.sessions.begin(await admin.call(routes.login, { body: api.addUser('admin') }));
+  await publishTo(admin, email, { sections, ...settings });
+
+  const nothing = async () => {};
+  const silent = { subscribe: () => () => {} };
+  const hold = { acquire: nothing, release: nothing, requestPermission: nothing };
+  const ports: Ports = {
+    http: api,
+    serverPublicKey: DEV_PUBLIC_KEY,
+    webCrypto: webcrypto,
+    keystore: memoryKeystore(),
+    storage: memoryStorage(),
+    time: systemTime,
+    network: silent,
+    lifecycle: silent,
+    wakeLock: hold,
+    foregroundService: hold,
+    camera: {
+      permission: async () => 'denied',
+      requestPermission: async () => 'denied',
+      openSettings: nothing,
+      Preview: () => null,
+    },
+    share: { shareFile: nothing },
+    splash: { hide: nothing },
+  };
+  render(<App ports={ports} />);
+  const metrics = {
+    insets: { top: 47, bottom: 34, left: 0, right: 0 },
+    frame: { x: 0, y: 0, width: 390, height: 844 },
+  };
+  fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider' as never), 'insetsChange', {
+    nativeEvent: metrics,
+  });
+
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('E-mail address', {}, PATIENTLY),
+    email,
+  );
+  await fireEventAsync.changeText(screen.getByLabelText('Password'), password);
+  await press('Sign In');
+  await press('Not now');
+  return api;
+}
+
+test('every question type can be seen and the test submitted, through a 401, a 500 and a slow reply', async () => {
+  const api = await signInWithTest();
+  api.misbehave('start', 401);
+  api.misbehave('saveResponses', 500, 'unreachable');
+  api.misbehave('submit', { delayMs: 200 });
+  await press('Begin');
+  await press('Start Test');
+
+  await press('Mercury', 'radio');
+  expect(await see('Offline – answers saved on device')).toBeVisible();
+  for (const { prompt } of Object.values(questions).slice(1)) {
+    await press('Next');
+    expect(await see(new RegExp(`^${prompt.slice(0, 8)}`))).toBeVisible();
+  }
+  await press('Review');
+  await press('Submit test');
+  await press('Submit now');
+
+  expect(await see('Rank updates when the window closes')).toBeVisible();
+});
+
+test('a 401 that a refresh does not cure leads to Sign In', async () => {
+  (await signInWithTest()).misbehave('start', 401, 401);
+  await press('Begin');
+  await press('Start Test');
+  expect(await see('Sign In')).toBeVisible();
+});
+
+test('a 423 from the proctor call shows the locked message', async () => {
+  (await signInWithTest({ proctorRequired: true })).misbehave('verifyProctor', 423);
+  await press('Begin checks');
+  await press(/proctor code/i);
+  await fireEventAsync.changeText(
+    await screen.findByLabelText('Proctor code', {}, PATIENTLY),
+    DEV_PROCTOR_CODE,
+  );
+  await press('Verify');
+  expect(await see(/Contact the admin/)).toBeVisible();
+});
