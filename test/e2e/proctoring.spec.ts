@@ -130,6 +130,14 @@ test('a capture whose reply was lost is sent again and counts once', async ({ pa
   expect(await candidate.captures()).toHaveLength(1);
 });
 
+test('a small phone keeps the current step’s button in sight', async ({ page, world }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await allowCamera(page, await profilePhoto());
+  await openChecks(page, world, { cameraRequired: true, faceCheckRequired: true });
+  await button(page, 'I’m clearly visible').click();
+  await expect(button(page, 'Capture')).toBeInViewport({ ratio: 1 });
+});
+
 test('checks pass with the log unreachable, and lapse on screen', async ({ page, world }) => {
   await page.clock.install();
   await page.route('**/logs', route => route.abort());

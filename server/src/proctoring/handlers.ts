@@ -1,6 +1,7 @@
 import { routes } from '../../../core/contract';
 import { presentUser } from '../accounts/users';
 import { findAttempt, lockAttempt } from '../attempts/attempts';
+import { requireLiveSession } from '../sessions/authenticate';
 import { serve, slowWrite, write } from '../transport/handler';
 import type { Handler } from '../transport/handler';
 import { passCheck, readChecks, requireCheckable } from './checks';
@@ -19,7 +20,12 @@ export const proctoringHandlers: Handler[] = [
   slowWrite(
     routes.saveProfilePhoto,
     call => readFace(call, call.body.photo),
-    async (call, face) => presentUser(await saveProfilePhoto(call, call.caller.userId, face)),
+    async (call, face) => {
+      const user = await saveProfilePhoto(call, call.caller.userId, face);
+      // The address's real owner may have taken the account back while the photo was being read.
+      await requireLiveSession(call, call.caller);
+      return presentUser(user);
+    },
   ),
 
   serve(routes.checks, async call =>

@@ -137,6 +137,17 @@ describe('a profile photo', () => {
     expect(await storedPhotoIds(user.id)).toEqual([current]);
   });
 
+  it('is not saved if its session ends while it is being read', async () => {
+    const { user, anotherPhone } = await newCandidate();
+    const http = await serverThatReads(async bytes => {
+      await world.db.deleteFrom('sessions').where('userId', '=', user.id).execute();
+      return world.services.faceMatcher.read(bytes);
+    });
+    const saving = (await anotherPhone(http)).register(await faces.profilePhoto());
+    await expect(saving).rejects.toMatchObject({ code: 'unauthenticated' });
+    expect(await storedPhotoIds(user.id)).toEqual([]);
+  });
+
   it('goes with its account', async () => {
     const { user, capture, captures } = await registeredCandidate();
     await capture(await faces.samePersonPhoto());

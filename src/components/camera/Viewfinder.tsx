@@ -10,6 +10,8 @@ import { Text } from '../atoms/Text';
 import { CameraFeed } from './CameraFeed';
 import { FaceOutline } from './FaceOutline';
 
+export const VIEWFINDER_MAX_WIDTH = 400;
+
 interface ViewfinderProps {
   camera: FrontCamera;
   /** Ends the sentence "Camera access is needed to". */
@@ -89,6 +91,8 @@ export function Viewfinder({
 const useStyles = themedStyles(({ colors }) => ({
   frame: {
     width: '100%',
+    maxWidth: VIEWFINDER_MAX_WIDTH,
+    alignSelf: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
     borderRadius: radii.row,

@@ -21,6 +21,7 @@ import { describeFailure } from '../../services/api/failures';
 import { Briefing } from './components/Briefing';
 import { Steps } from './components/Steps';
 import { useChecklist } from './hooks/useChecklist';
+import { useFollowSteps } from './hooks/useFollowSteps';
 import { useStartTest } from './hooks/useStartTest';
 import { useStyles } from './styles';
 import { entryPhase, timingNote } from './timing';
@@ -57,11 +58,13 @@ function BeforeTest({ test, header }: { test: AssignedTest; header: ReactElement
   const phase = useServerTime(now => entryPhase(test, now));
   const { start, isStarting, failure } = useStartTest(test.attempt.id);
   const canStart = phase === 'open' && outstanding.length === 0;
+  const { scrollRef, reveal } = useFollowSteps(canStart);
   const showsSteps = required.length > 0 && phase !== 'closed';
 
   return (
     <Screen
       header={header}
+      scrollRef={scrollRef}
       footer={
         <>
           {failure && <Notice tone="danger" message={describeFailure(failure)} />}
@@ -96,7 +99,7 @@ function BeforeTest({ test, header }: { test: AssignedTest; header: ReactElement
         )}
       </View>
       <TimingNotice test={test} />
-      {showsSteps && <Steps checklist={checklist} isOpen={phase === 'open'} />}
+      {showsSteps && <Steps checklist={checklist} isOpen={phase === 'open'} reveal={reveal} />}
       <Briefing test={test} />
     </Screen>
   );

@@ -19,9 +19,10 @@ it.each([
   ['09:55', 'upcoming', unstarted, /opens in 05:00/],
   ['10:00', 'open', unstarted, /^$/],
   ['11:15', 'open', unstarted, /^$/],
-  ['11:40', 'open', unstarted, /closes at 12:00, so you have 20:00 instead of the full 45 min/],
+  ['11:40', 'open', unstarted, /closes at 12:00, so you have 20 min instead of the full 45 min/],
+  ['11:59:30', 'open', unstarted, /you have under a minute/],
   ['12:00', 'closed', unstarted, /has closed/],
-  ['10:38', 'open', running, /already running, with 12:00 left/],
+  ['10:38', 'open', running, /already running, with 12 min left/],
   ['10:50', 'closed', running, /time for this test is over/],
   ['10:38', 'closed', submitted, /already submitted/],
 ])('at %s entry is %s, and the note says why', (time, phase, test, note) => {

@@ -2,7 +2,8 @@ import type { AssignedTest } from '../../../core/contract';
 import { MINUTE_MS } from '../../../core/rules/limits';
 import { deadlineFor, phaseAt } from '../../../core/rules/schedule';
 import type { Phase } from '../../../core/rules/schedule';
-import { formatCountdown, formatTime, formatWait } from '../../../core/text/time';
+import { formatDuration } from '../../../core/text/duration';
+import { formatTime, formatWait } from '../../../core/text/time';
 
 type TimedTest = Pick<
   AssignedTest,
@@ -33,10 +34,17 @@ export function timingNote(test: TimedTest, now: number): string {
     return `This test opens in ${formatWait(windowStart, now)}.`;
   }
   if (attempt.deadline) {
-    return `This test is already running, with ${formatCountdown(attempt.deadline - now)} left. The answers that reached the server will be here.`;
+    return `This test is already running, with ${wholeMinutes(attempt.deadline - now)} left. The answers that reached the server will be here.`;
   }
   const timeLeft = deadlineFor(test, now) - now;
-  return timeLeft < durationMin * MINUTE_MS
-    ? `This test closes at ${formatTime(windowEnd)}, so you have ${formatCountdown(timeLeft)} instead of the full ${durationMin} min.`
+  const fullTime = durationMin * MINUTE_MS;
+  return timeLeft < fullTime
+    ? `This test closes at ${formatTime(windowEnd)}, so you have ${wholeMinutes(timeLeft)} instead of the full ${wholeMinutes(fullTime)}.`
     : '';
+}
+
+/** Rounded down, so that it never promises time that isn't there. */
+function wholeMinutes(milliseconds: number): string {
+  const minutes = Math.floor(milliseconds / MINUTE_MS);
+  return minutes > 0 ? formatDuration(minutes * 60) : 'under a minute';
 }

@@ -26,24 +26,6 @@ export async function allowCamera(page: Page, jpeg: Buffer) {
   await page.context().grantPermissions(['camera']);
 }
 
-/** Compares thumbnails of the live picture and the photo. */
-export function previewShows(page: Page, jpeg: Buffer) {
-  return page.locator('video').evaluate(async (video: HTMLVideoElement, base64) => {
-    const photo = Object.assign(new Image(), { src: `data:image/jpeg;base64,${base64}` });
-    await Promise.all([
-      photo.decode(),
-      video.readyState > 1 || new Promise(ready => video.addEventListener('loadeddata', ready)),
-    ]);
-    const [live, wanted] = [video, photo].map(source => {
-      const canvas = new OffscreenCanvas(32, 32).getContext('2d')!;
-      canvas.drawImage(source, 0, 0, 32, 32);
-      return [...canvas.getImageData(0, 0, 32, 32).data];
-    });
-    const farApart = live.filter((level, index) => Math.abs(level - wanted[index]) > 40);
-    return farApart.length < live.length / 50;
-  }, jpeg.toString('base64'));
-}
-
 /** Sees what a phone's privacy indicator would. Call it before opening the app. */
 export async function watchIndicator(page: Page) {
   await page.addInitScript(() => {

@@ -3,6 +3,7 @@ import { CHECK_LIFETIME_MS, MINUTE_MS } from '../../../../core/rules/limits';
 import { formatTime } from '../../../../core/text/time';
 import { Fetched } from '../../../components/organisms/Fetched';
 import type { Checklist } from '../hooks/useChecklist';
+import type { Reveal } from '../hooks/useFollowSteps';
 import { CameraStep } from './CameraStep';
 import { FaceStep } from './FaceStep';
 import { ProctorStep } from './ProctorStep';
@@ -31,13 +32,13 @@ const STEPS = {
 
 const LAPSED = `Checks last ${CHECK_LIFETIME_MS / MINUTE_MS} minutes, so please repeat this one`;
 
-export function Steps({
-  checklist,
-  isOpen,
-}: {
+interface StepsProps {
   checklist: Checklist;
   isOpen: boolean;
-}): ReactElement {
+  reveal: Reveal;
+}
+
+export function Steps({ checklist, isOpen, reveal }: StepsProps): ReactElement {
   const { attemptId, required, outstanding, checks, camera } = checklist;
   const current = isOpen && outstanding[0];
   return (
@@ -46,13 +47,14 @@ export function Steps({
         required.map((check, index) => {
           const { title, instruction, verdict, Body } = STEPS[check];
           const { passedAt } = standing[check];
-          const step = { title, number: index + 1 };
+          const step = { title, reveal, number: index + 1 };
+          const lacksPermission = check === 'camera' && !camera.isPermitted;
           return passedAt === null || outstanding.includes(check) ? (
             <Step
               key={check}
               {...step}
               status={check === current ? 'current' : 'waiting'}
-              caption={passedAt === null ? instruction : LAPSED}
+              caption={passedAt === null || lacksPermission ? instruction : LAPSED}
             >
               <Body attemptId={attemptId} camera={camera} checks={standing} />
             </Step>

@@ -19,7 +19,8 @@ export function useStartTest(attemptId: string): StartTest {
       await foregroundService.requestPermission();
       await desk.start(attemptId);
     },
-    onSettled() {
+    // A refusal means that a check has lapsed or the test has changed.
+    onError() {
       void queryClient.invalidateQueries();
     },
   });
