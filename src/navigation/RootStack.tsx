@@ -4,8 +4,9 @@ import {
   NavigationContainer,
   type InitialState,
 } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { Suspense, type ReactElement } from 'react';
 import type { Role } from '../../core/contract';
+import { CrashBoundary } from '../components/organisms/CrashBoundary';
 import { useServices } from '../context/AppContext';
 import { ConfirmEmailScreen } from '../screens/ConfirmEmail';
 import { ExamScreen } from '../screens/Exam';
@@ -20,8 +21,7 @@ import { ResultsScreen } from '../screens/Results';
 import { SettingsScreen } from '../screens/Settings';
 import { SignInScreen } from '../screens/SignIn';
 import { useTheme } from '../theme';
-import { authoringScreens } from './authoringScreens';
-import { oversightScreens } from './oversightScreens';
+import { adminScreens } from './adminScreens';
 import { Stack } from './stack';
 
 type Audience = Role | 'stranger';
@@ -46,13 +46,16 @@ const screensFor: Record<Audience, ReactElement> = {
     </>
   ),
   proctor: <Stack.Screen name="ProctoredTests" component={ProctoredTestsScreen} />,
-  admin: (
-    <>
-      {authoringScreens}
-      {oversightScreens}
-    </>
-  ),
+  admin: adminScreens,
 };
+
+function screenLayout({ children }: { children: ReactElement }): ReactElement {
+  return (
+    <CrashBoundary>
+      <Suspense>{children}</Suspense>
+    </CrashBoundary>
+  );
+}
 
 export function RootStack({
   audience,
@@ -71,7 +74,7 @@ export function RootStack({
       documentTitle={{ enabled: false }}
       onReady={() => splash.hide()}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={{ headerShown: false }} screenLayout={screenLayout}>
         {screensFor[audience]}
         {audience !== 'stranger' && (
           <>

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useTheme, type ColorToken } from '../../theme';
 
@@ -13,7 +13,10 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({
+/** Memoised, since an SVG is the dearest thing that most controls draw. */
+export const Icon = memo(DrawnIcon);
+
+function DrawnIcon({
   icon: Glyph,
   size = 20,
   color = 'heading',

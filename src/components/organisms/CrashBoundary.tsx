@@ -17,8 +17,18 @@ function CrashNotice({ resetErrorBoundary }: FallbackProps): ReactElement {
   );
 }
 
-export function CrashBoundary({ children }: { children: ReactNode }): ReactElement {
-  return <ErrorBoundary FallbackComponent={CrashNotice}>{children}</ErrorBoundary>;
+export function CrashBoundary({
+  resetKey,
+  children,
+}: {
+  resetKey?: string;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <ErrorBoundary FallbackComponent={CrashNotice} resetKeys={[resetKey]}>
+      {children}
+    </ErrorBoundary>
+  );
 }
 
 const useStyles = themedStyles(({ colors }) => ({

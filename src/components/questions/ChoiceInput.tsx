@@ -16,9 +16,9 @@ export function ChoiceInput({
     chosen.includes(id) ? chosen.filter(other => other !== id) : [...chosen, id];
   return (
     <View role={single ? 'radiogroup' : 'group'} aria-label="Options" style={styles.options}>
-      {question.options.map(({ id, text }) => (
+      {question.options.map(({ id, text }, index) => (
         <ChoiceRow
-          key={id}
+          key={index}
           kind={single ? 'radio' : 'checkbox'}
           label={text}
           checked={single ? value === id : chosen.includes(id)}

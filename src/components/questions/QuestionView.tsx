@@ -18,10 +18,10 @@ import { instructionFor } from './instructions';
 import { BlanksInput, WrittenInput } from './TypedInputs';
 import { useScroller, type Scroller } from './useScroller';
 
-/** One question and its input. Give each question its own `key`. */
+/** Its views are reused from one question to the next; only the parts that hold state are keyed. */
 export function QuestionView({ number, ...input }: InputProps & { number: number }): ReactElement {
   const { question, readOnly } = input;
-  const scroller = useScroller();
+  const scroller = useScroller(question.id);
   const penalty = penaltyOf(question);
   return (
     <View ref={scroller.viewport} collapsable={false} style={styles.viewport}>
@@ -47,7 +47,7 @@ export function QuestionView({ number, ...input }: InputProps & { number: number
           <Notice message={instructionFor(question)} />
         )}
         <AnswerInput scroller={scroller} {...input} />
-        {!readOnly && <ClearButton {...input} />}
+        {!readOnly && <ClearButton key={question.id} {...input} />}
       </ScrollView>
     </View>
   );
@@ -65,11 +65,11 @@ function AnswerInput({
     case 'short':
     case 'paragraph':
     case 'long':
-      return <WrittenInput question={question} {...input} />;
+      return <WrittenInput key={question.id} question={question} {...input} />;
     case 'fill':
-      return <BlanksInput question={question} {...input} />;
+      return <BlanksInput key={question.id} question={question} {...input} />;
     case 'drag':
-      return <DragInput question={question} scroller={scroller} {...input} />;
+      return <DragInput key={question.id} question={question} scroller={scroller} {...input} />;
   }
 }
 

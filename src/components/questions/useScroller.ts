@@ -1,4 +1,4 @@
-import { useMemo, useRef } from 'react';
+import { useLayoutEffect, useMemo, useRef } from 'react';
 import type { RefObject } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 
@@ -10,11 +10,17 @@ export interface Scroller {
   scrollBy(distance: number): void;
 }
 
-/** Lets a drag move the question's page, without a render for each frame. */
-export function useScroller(): Scroller {
+/** Starts each question at its top, and lets a drag move the page without a render for each frame. */
+export function useScroller(questionId: string): Scroller {
   const viewport = useRef<View>(null);
   const scrollView = useRef<ScrollView>(null);
   const offset = useRef(0);
+
+  useLayoutEffect(() => {
+    if (offset.current > 0) {
+      scrollView.current?.scrollTo({ y: 0, animated: false });
+    }
+  }, [questionId]);
 
   return useMemo(
     () => ({

@@ -48,13 +48,13 @@ export function entriesOf({ paper: { sections, ...paper }, ...attempt }: Attempt
 
 export async function readSittings(storage: StoragePort, userId: string): Promise<StoredSitting[]> {
   const keys = (await storage.keys()).filter(key => key.startsWith(userPrefix(userId)));
-  const values = Object.entries(await storage.getMany(keys)).map(
-    ([key, json]): [string, unknown] => [key, JSON.parse(String(json))],
-  );
-  const everything = Object.fromEntries(values);
-  return keys
-    .filter(key => key.endsWith('/header'))
-    .map(key => toSitting(under<StoredEntries>(key.replace(/header$/, ''), everything)));
+  const stored = await storage.getMany(keys);
+  const byAttempt: Record<string, Record<string, unknown>> = {};
+  for (const key of keys) {
+    const [attemptId = '', ...name] = key.slice(userPrefix(userId).length).split('/');
+    (byAttempt[attemptId] ??= {})[name.join('/')] = JSON.parse(String(stored[key]));
+  }
+  return Object.values<unknown>(byAttempt).map(entries => toSitting(entries as StoredEntries));
 }
 
 function toSitting(entries: StoredEntries): StoredSitting {

@@ -34,7 +34,7 @@ export function Answering({ sitting, current }: QuestionProps): ReactElement {
         />
       }
     >
-      <CrashBoundary key={current.question.id}>
+      <CrashBoundary resetKey={current.question.id}>
         <CurrentQuestion sitting={sitting} current={current} />
       </CrashBoundary>
       {panel === 'palette' && <Palette sitting={sitting} current={current} onClose={closePanel} />}

@@ -12,7 +12,7 @@ import { Tally } from './Tally';
 
 /** Rows above the current question's that are in view on opening. */
 const LEAD_ROWS = 3;
-const ROWS_IN_VIEW = 8;
+const ROWS_IN_VIEW = 7;
 
 export function Palette({
   sitting,

@@ -1,4 +1,3 @@
-import Check from 'lucide-react-native/icons/check';
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
@@ -8,7 +7,7 @@ import { isAttempted } from '../../../../core/rules/answers';
 import type { PlacedQuestion } from '../../../../core/rules/schedule';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
-import { radii, themedStyles, useTheme } from '../../../theme';
+import { radii, spacing, themedStyles, useTheme } from '../../../theme';
 import type { SittingProps } from '../useSitting';
 
 const INKS = {
@@ -39,6 +38,7 @@ export function PaletteCell({
   const progress = isAttempted(revision?.value ?? null) ? 'answered' : 'unanswered';
   const marked = revision?.markedForReview;
   const look = (locked && 'locked') || (marked && 'marked') || progress;
+  const side = size - 2 * spacing.xs;
   const sign = { size: 12, strokeWidth: 3, color: colors[INKS[look]] };
 
   return (
@@ -52,29 +52,31 @@ export function PaletteCell({
         .filter(Boolean)
         .join(', ')}
       disabled={locked}
-      style={[styles.ring, { width: size, height: size }, isCurrent && styles.current]}
+      style={[
+        styles.cell,
+        styles[look],
+        { width: side, height: side },
+        isCurrent && styles.current,
+      ]}
       onPress={() => {
         sitting.goTo(question.id);
         onChosen();
       }}
     >
-      <View style={[styles.cell, styles[look]]}>
-        <Text variant="bodyStrong" color={INKS[look]}>
-          {number}
-        </Text>
-        {progress === 'answered' && <Check {...sign} style={styles.right} />}
-        {marked && <Flag {...sign} style={styles.left} />}
-        {locked && <Lock {...sign} style={styles.left} />}
-      </View>
+      <Text variant="bodyStrong" color={INKS[look]}>
+        {number}
+      </Text>
+      {progress === 'answered' && <View style={[styles.tick, marked && styles.tickOnMarked]} />}
+      {marked && <Flag {...sign} style={styles.corner} />}
+      {locked && <Lock {...sign} style={styles.corner} />}
     </Touchable>
   );
 }
 
 const useStyles = themedStyles(({ colors }) => ({
-  ring: { padding: 2, borderRadius: radii.card, borderWidth: 2, borderColor: colors.card },
-  current: { borderColor: colors.heading },
+  current: { boxShadow: `0 0 0 2px ${colors.card}, 0 0 0 4px ${colors.heading}` },
   cell: {
-    flex: 1,
+    margin: spacing.xs,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.row,
@@ -84,6 +86,18 @@ const useStyles = themedStyles(({ colors }) => ({
   unanswered: { backgroundColor: colors.unanswered, borderColor: colors.unansweredEdge },
   marked: { backgroundColor: colors.marked, borderColor: colors.markedEdge },
   locked: { backgroundColor: colors.inset, borderColor: colors.hairline },
-  left: { position: 'absolute', top: 4, left: 4 },
-  right: { position: 'absolute', top: 4, right: 4 },
+  corner: { position: 'absolute', top: 4, left: 4 },
+  // Two borders of a tilted box: fifty SVG ticks make the palette slow to open.
+  tick: {
+    position: 'absolute',
+    top: 4,
+    right: 7,
+    width: 5,
+    height: 9,
+    borderRightWidth: 2,
+    borderBottomWidth: 2,
+    borderColor: colors.onAnswered,
+    transform: [{ rotate: '45deg' }],
+  },
+  tickOnMarked: { borderColor: colors.onMarked },
 }));
