@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
 import { ROLES, pathFor, routes } from '../core/contract';
 import type { Route, Session } from '../core/contract';
 import { DEV_PROCTOR_CODE } from '../dev/logins';
@@ -39,9 +40,11 @@ beforeAll(async () => {
       .status;
 });
 
-test('every route of the contract has one handler', () => {
+test('every route of the contract has one handler, and is in the manual', () => {
   const lines = (list: Route[]) => list.map(({ method, path }) => `${method} ${path}`).sort();
   expect(lines(handlers.map(({ route }) => route))).toEqual(lines(everyRoute));
+  const manual = readFileSync(require.resolve('../docs/api.md'), 'utf8');
+  expect(manual.match(/(?<=`)[A-Z]+ \/[^`]*/g)?.sort()).toEqual(lines(everyRoute));
 });
 
 test('only the time and signing in are public, and all of /admin is for admins', () => {

@@ -1,7 +1,6 @@
 import { keyedQuestionSchema } from '../contract';
 import type { KeyedQuestion, KeyedQuestionOf } from '../contract';
 import { BLANK_PATTERN, fitsQuestion, isAttempted } from '../rules/answers';
-import { MAX_PARTS } from '../rules/limits';
 
 /** What a question still lacks, by the field that should say so. */
 type QuestionGaps = Partial<
@@ -68,9 +67,6 @@ function shortGaps({ answerKey, maxChars }: KeyedQuestionOf<'short'>): QuestionG
 }
 
 function fillGaps({ prompt, blanks, answerKey }: KeyedQuestionOf<'fill'>): QuestionGaps {
-  if (blanks > MAX_PARTS) {
-    return { prompt: `Use at most ${MAX_PARTS} blanks` };
-  }
   if (blanks === 0 || blanks !== countBlanks(prompt)) {
     return { prompt: 'Write the question, with ___ for each blank' };
   }

@@ -57,6 +57,7 @@ export type TestTotals = z.infer<typeof testTotalsSchema>;
 const plainActionSchema = z.enum([
   'reset_proctor',
   'reset_face',
+  'waive_face',
   'confirm_email',
   'count_late',
   'discount_late',
@@ -91,6 +92,8 @@ const candidateRecordSchema = candidateSchema.extend({
   proctorFailCount: z.int(),
   faceFailCount: z.int(),
   lastCaptureId: z.int().nullable(),
+  /** The test needs a face check, and no capture of theirs has been matched or excused. */
+  mayWaiveFace: z.boolean(),
   latecomers: z.array(latecomersSchema),
 });
 export type CandidateRecord = z.infer<typeof candidateRecordSchema>;

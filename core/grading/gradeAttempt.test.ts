@@ -62,6 +62,7 @@ describe('each type', () => {
 
 test.each([
   ["lion's", 'lion’s', true, true],
+  ['i--', 'i—', true, true],
   ['“Hamlet”', '"Hamlet"', true, true],
   ['caf\u00e9', 'cafe\u0301', true, true],
   ['New Delhi', ' New\u00a0\t Delhi\n', true, true],

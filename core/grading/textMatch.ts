@@ -12,6 +12,7 @@ function tidy(text: string): string {
     .normalize('NFC')
     .replace(/[‘’‚‛]/g, "'")
     .replace(/[“”„‟]/g, '"')
+    .replace(/—/g, '--')
     .replace(/\s+/g, ' ')
     .trim();
 }

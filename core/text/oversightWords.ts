@@ -36,6 +36,7 @@ export const EVENT_WORDS: Record<SessionEvent, string> = {
 export const ACTION_WORDS: Record<AdminAction, string> = {
   reset_proctor: 'Proctor code tries reset',
   reset_face: 'Face check tries reset',
+  waive_face: 'Face check excused',
   admit_face: 'Admitted after comparing photos',
   confirm_email: 'E-mail address confirmed',
   count_late: 'Late answers counted',

@@ -19,6 +19,8 @@ export const attempts = `
     count_after_hand_in boolean not null default false,
     proctor_fail_count integer not null default 0,
     face_fail_count integer not null default 0,
+    -- Stands for a passed face check, until one device has used it to start.
+    face_waived_at timestamptz,
     unique (test_id, user_id),
     check ((started_at is null) = (state in ('not_started', 'checks_passed'))),
     check ((started_at is null) = (deadline is null))

@@ -5,9 +5,10 @@ import type { Checks } from '../../core/contract';
 import { useServices } from '../context/AppContext';
 import { queryKeyFor, useApiQuery } from './useApi';
 
+const POLL_MS = 20_000;
 const LOCKED_POLL_MS = 5000;
 
-/** Where this device stands. A locked check is watched, since the admin may clear it at any time. */
+/** Where this device stands. It is watched, since the admin may clear or excuse a check. */
 export function useChecks(attemptId: string, enabled: boolean = true): UseQueryResult<Checks> {
   const { deviceId } = useServices();
   return useApiQuery(
@@ -17,7 +18,9 @@ export function useChecks(attemptId: string, enabled: boolean = true): UseQueryR
       enabled,
       staleTime: 0,
       refetchInterval: ({ state: { data } }) =>
-        (data?.proctor.attemptsLeft === 0 || data?.face.attemptsLeft === 0) && LOCKED_POLL_MS,
+        data?.proctor.attemptsLeft === 0 || data?.face.attemptsLeft === 0
+          ? LOCKED_POLL_MS
+          : POLL_MS,
     },
   );
 }

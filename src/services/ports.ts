@@ -49,7 +49,7 @@ export interface KeystorePort {
   clear(): Promise<void>;
 }
 
-/** Durable text by key. A write is all or nothing, and rejects when it fails. */
+/** Durable text by key. A write rejects when it fails; one of hundreds of keys may stop part way, in order. */
 export interface StoragePort {
   keys(): Promise<string[]>;
   getMany(keys: string[]): Promise<Record<string, string | null>>;
@@ -98,6 +98,8 @@ export interface CameraPreviewProps {
   ref?: Ref<CameraHandle>;
   /** Frames have begun to arrive. */
   onStarted(): void;
+  /** Another app has taken the camera for now. */
+  onInterrupted(): void;
   /** There is no front camera, or it stopped working. */
   onError(error: Error): void;
 }

@@ -54,7 +54,7 @@ test('an admin writes all seven types, assigns, publishes, and the test locks', 
   await button(page, 'Cancel').click();
   await publishTest(page);
 
-  await shown(page, 'Editing locked when the test opened');
+  await shown(page, /^Locked$/);
   await expect(field(page, 'Title')).toBeHidden();
   expect(withoutIds((await storedTest(world)).sections)).toEqual(withoutIds(sections));
   const { tests } = await (await world.clientFor(candidate)).call(routes.assignedTests, {});
@@ -142,6 +142,7 @@ test('Publish leads to what is missing, and reordering survives another admin’
     .set({ version: 9, title: 'Theirs', durationMin: 45 })
     .execute();
   await button(page, 'Save draft').click();
+  await button(page, 'Review someone else’s changes').click();
   await button(page, 'Keep mine').click();
   await publishTest(page);
 

@@ -17,8 +17,11 @@ async function accessViolations(page: Page) {
   );
 }
 
+/** Photos are left out: they are as bright as the room was. */
 async function medianBrightness(page: Page) {
-  const pixels = await sharp(await page.screenshot({ type: 'jpeg' }))
+  const pixels = await sharp(
+    await page.screenshot({ type: 'jpeg', style: 'video, [role=img] { opacity: 0 }' }),
+  )
     .resize(40)
     .greyscale()
     .raw()

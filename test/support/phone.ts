@@ -3,6 +3,7 @@ import { DEV_PUBLIC_KEY } from '../../dev/devKeys';
 import type { HttpPort } from '../../src/services/ports';
 import { startServices } from '../../src/services/startServices';
 import type { ServicePorts, Services } from '../../src/services/startServices';
+import { inBatches } from '../../src/services/storageBatches';
 import { memoryKeystore, memoryStorage } from './memoryPorts';
 import type { SimulatedTime } from './simulatedTime';
 
@@ -128,11 +129,15 @@ export class Phone {
         getRandomValues: bytes => webcrypto.getRandomValues(bytes),
       },
       keystore: mortal(this.keystore),
-      storage: mortal<typeof storage>({
-        ...storage,
-        setMany: entries =>
-          this.diskFull ? Promise.reject(new Error('Disk full')) : storage.setMany(entries),
-      }),
+      // In small batches, so that a kill can fall in the middle of a small paper.
+      storage: inBatches(
+        mortal<typeof storage>({
+          ...storage,
+          setMany: entries =>
+            this.diskFull ? Promise.reject(new Error('Disk full')) : storage.setMany(entries),
+        }),
+        5,
+      ),
       // The network decides for itself what takes simulated time.
       http: mortal<HttpPort>(
         {

@@ -35,7 +35,7 @@ export class Admissions {
     await requireLiveSession(context, context.caller);
     const attempt = await findAttempt(context, attemptId);
     const admission = { testId: attempt.testId, ...timesOf(attempt) };
-    if (!(await deviceStanding(context, attemptId, deviceId)).admitted) {
+    if (!(await deviceStanding(context, attempt, deviceId)).admitted) {
       throw notAdmitted();
     }
     this.remember(context, attemptId, deviceId, admission);

@@ -1,6 +1,7 @@
 import type { Check } from '../../../core/rules/checks';
 import { toInstant } from '../database/columns';
 import type { Context } from '../services';
+import type { Attempt } from './attempts';
 
 export interface DeviceStanding {
   /** It has been through Start, and needs no further checks. */
@@ -10,7 +11,7 @@ export interface DeviceStanding {
 
 export async function deviceStanding(
   { db }: Context,
-  attemptId: string,
+  { id: attemptId, faceWaivedAt }: Attempt,
   deviceId: string,
 ): Promise<DeviceStanding> {
   const row = await db
@@ -24,7 +25,7 @@ export async function deviceStanding(
     passedAt: {
       camera: toInstant(row?.cameraPassedAt),
       proctor: toInstant(row?.proctorPassedAt),
-      face: toInstant(row?.facePassedAt),
+      face: toInstant(row?.facePassedAt ?? faceWaivedAt),
     },
   };
 }

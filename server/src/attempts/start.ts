@@ -24,6 +24,9 @@ export async function startAttempt(call: StartCall): Promise<Started> {
   requireEnterable(attempt, now);
   await requireChecks(call, attempt);
   const isNewDevice = await admitDevice(call, attemptId, body.deviceId);
+  if (isNewDevice && attempt.faceWaivedAt) {
+    await updateAttempt(call, attempt, { faceWaivedAt: null });
+  }
 
   if (attempt.startedAt) {
     if (isNewDevice) {
@@ -52,11 +55,12 @@ export async function attachPaper(
   return { ...started, paper: shuffleTokens(await papers.ofStartedTest(db, testId), secrets) };
 }
 
-async function requireChecks(call: StartCall, { id, test }: Attempt): Promise<void> {
+async function requireChecks(call: StartCall, attempt: Attempt): Promise<void> {
+  const { test } = attempt;
   if (requiredChecks(test).length === 0) {
     return;
   }
-  const { admitted, passedAt } = await deviceStanding(call, id, call.body.deviceId);
+  const { admitted, passedAt } = await deviceStanding(call, attempt, call.body.deviceId);
   const outstanding = outstandingChecks(test, passedAt, call.now);
   if (!admitted && outstanding.length > 0) {
     throw new ApiError('checks_required', 'Complete the pre-test checks on this device first.', {

@@ -20,6 +20,7 @@ export interface AttemptTables {
     countAfterHandIn: Generated<boolean>;
     proctorFailCount: Generated<number>;
     faceFailCount: Generated<number>;
+    faceWaivedAt: Date | null;
   };
   attemptDevices: {
     attemptId: string;

@@ -56,6 +56,20 @@ it('admits nobody by resetting the face check', async () => {
   await expect(asha.start()).rejects.toMatchObject({ code: 'checks_required' });
 });
 
+it('excuses a face that the camera cannot find, for one phone', async () => {
+  const asha = await (await openHall(world, { faceCheckRequired: true })).seat('Asha');
+  expect((await asha.record()).mayWaiveFace).toBe(true);
+
+  await asha.receive({ action: 'waive_face' });
+  expect((await asha.record()).mayWaiveFace).toBe(false);
+  await asha.start();
+
+  const fromHome = { attemptId: asha.attemptId, body: { deviceId: randomUUID() } };
+  await expect(asha.call(routes.start, fromHome)).rejects.toMatchObject({
+    code: 'checks_required',
+  });
+});
+
 it('confirms an address only once somebody has registered it', async () => {
   const hall = await openHall(world);
   const asha = await hall.seat('Asha', { confirmed: false });

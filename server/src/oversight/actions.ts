@@ -34,6 +34,8 @@ function carryOut(call: ActionCall, attempt: Attempt): Promise<unknown> {
       return updateAttempt(call, attempt, { proctorFailCount: 0 });
     case 'reset_face':
       return updateAttempt(call, attempt, { faceFailCount: 0 });
+    case 'waive_face':
+      return updateAttempt(call, attempt, { faceWaivedAt: new Date(call.now) });
     case 'admit_face':
       return admitFace(call, attempt, call.body.captureId);
     case 'confirm_email':

@@ -1,5 +1,6 @@
 import { ApiError } from '../../../core/contract';
 import type { CandidateRecord, Latecomers, routes } from '../../../core/contract';
+import { CHECK_LIFETIME_MS } from '../../../core/rules/limits';
 import { scheduleOf } from '../../../core/rules/schedule';
 import { findAttempt, timesOf } from '../attempts/attempts';
 import type { Attempt } from '../attempts/attempts';
@@ -38,6 +39,7 @@ export async function readRecord(
       latecomers.push(await weighLatecomers(call, attempt, arrival, arrivals));
     }
   }
+  const isWaived = call.now - (toInstant(attempt.faceWaivedAt) ?? 0) <= CHECK_LIFETIME_MS;
   return {
     ...candidate,
     test,
@@ -46,6 +48,12 @@ export async function readRecord(
     proctorFailCount: attempt.proctorFailCount,
     faceFailCount: attempt.faceFailCount,
     lastCaptureId,
+    mayWaiveFace:
+      attempt.test.faceCheckRequired &&
+      !attempt.submittedAt &&
+      call.now < attempt.test.windowEnd &&
+      lastCaptureId === null &&
+      !isWaived,
     latecomers,
   };
 }

@@ -22,7 +22,7 @@ export async function readChecks(
   attempt: Attempt,
   deviceId: string,
 ): Promise<Checks> {
-  return presentChecks(attempt, await deviceStanding(context, attempt.id, deviceId));
+  return presentChecks(attempt, await deviceStanding(context, attempt, deviceId));
 }
 
 /** The caller holds the attempt's lock. */
@@ -40,7 +40,7 @@ export async function passCheck(
     .onConflict(conflict => conflict.columns(['attemptId', 'deviceId']).doUpdateSet(pass))
     .execute();
 
-  const standing = await deviceStanding(context, attempt.id, deviceId);
+  const standing = await deviceStanding(context, attempt, deviceId);
   const outstanding = outstandingChecks(attempt.test, standing.passedAt, now);
   if (attempt.state === 'not_started' && outstanding.length === 0) {
     await updateAttempt(context, attempt, { state: 'checks_passed' });

@@ -18,7 +18,12 @@ export function CameraFeed({ camera }: { camera: FrontCamera }): ReactElement | 
   // On a device with no front camera, the preview throws as it renders.
   return mayRun ? (
     <ErrorBoundary fallback={null} onError={fail}>
-      <Preview ref={handle} onStarted={() => setFeed('on')} onError={fail} />
+      <Preview
+        ref={handle}
+        onStarted={() => setFeed('on')}
+        onInterrupted={() => setFeed('off')}
+        onError={fail}
+      />
     </ErrorBoundary>
   ) : null;
 }

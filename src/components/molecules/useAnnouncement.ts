@@ -1,10 +1,10 @@
 import { useEffect } from 'react';
-import { AccessibilityInfo, Platform } from 'react-native';
+import { AccessibilityInfo } from 'react-native';
 
-/** Has VoiceOver read a live region's text, since iOS ignores `aria-live`. */
+/** Has the screen reader say it: iOS ignores `aria-live`, and so does Android on most views. */
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
-    if (message && Platform.OS === 'ios') {
+    if (message) {
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);

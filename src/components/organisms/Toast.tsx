@@ -25,7 +25,7 @@ export function Toast({ content }: { content?: ToastContent }): ReactElement {
   const { top } = useSafeAreaInsets();
   useAnnouncement(content?.message);
   return (
-    <View aria-live="polite" style={[styles.region, { top: top + HEADER_CLEARANCE }]}>
+    <View role="log" style={[styles.region, { top: top + HEADER_CLEARANCE }]}>
       {content && (
         <View style={styles.toast}>
           <IconTile icon={icons[content.tone]} tone={content.tone} round />

@@ -61,7 +61,7 @@ export function BlanksInput({
       }
       maxLength={MAX_CHARS.blank}
       editable={!readOnly}
-      returnKeyType={index < texts.length - 1 ? 'next' : 'done'}
+      {...(index < texts.length - 1 && { returnKeyType: 'next', submitBehavior: 'submit' })}
       onSubmitEditing={() => fields.current[index + 1]?.focus()}
       {...VERBATIM}
     />

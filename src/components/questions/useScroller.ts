@@ -1,6 +1,9 @@
-import { useLayoutEffect, useMemo, useRef } from 'react';
+import { useEffect, useLayoutEffect, useMemo, useRef } from 'react';
 import type { RefObject } from 'react';
+import { Keyboard, TextInput } from 'react-native';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
+
+const COUNTER_HEIGHT = 32;
 
 export interface Scroller {
   /** For the view that holds the ScrollView. */
@@ -22,7 +25,7 @@ export function useScroller(questionId: string): Scroller {
     }
   }, [questionId]);
 
-  return useMemo(
+  const scroller = useMemo<Scroller>(
     () => ({
       viewport,
       scrollViewProps: {
@@ -38,4 +41,27 @@ export function useScroller(questionId: string): Scroller {
     }),
     [],
   );
+
+  useEffect(() => {
+    const subscription = Keyboard.addListener('keyboardDidShow', () =>
+      revealFocusedField(scroller),
+    );
+    return () => subscription.remove();
+  }, [scroller]);
+
+  return scroller;
+}
+
+/** iOS does not scroll to a field that scrolls itself. */
+function revealFocusedField({ viewport, scrollBy }: Scroller): void {
+  const field = TextInput.State.currentlyFocusedInput()?.getBoundingClientRect();
+  const visible = viewport.current?.getBoundingClientRect();
+  if (field && visible) {
+    scrollBy(
+      Math.max(
+        Math.min(field.bottom + COUNTER_HEIGHT - visible.bottom, field.top - visible.top),
+        0,
+      ),
+    );
+  }
 }

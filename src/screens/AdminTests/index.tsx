@@ -91,7 +91,7 @@ export function AdminTestsScreen({ navigation }: ScreenProps<'AdminTests'>): Rea
               <EmptyState
                 icon={FilePen}
                 title="No tests yet"
-                message="Write a test, assign its candidates and publish it."
+                message="Tap New test to write your first one. Then assign its candidates and publish it."
               />
             )}
           </Fetched>

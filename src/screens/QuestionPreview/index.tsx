@@ -1,11 +1,21 @@
 import Eye from 'lucide-react-native/icons/eye';
 import { useState, type ReactElement } from 'react';
-import type { AnswerValue } from '../../../core/contract';
+import type { AnswerValue, Question } from '../../../core/contract';
 import { StatusStrip } from '../../components/molecules/StatusStrip';
 import { InnerHeader } from '../../components/organisms/InnerHeader';
 import { QuestionView } from '../../components/questions/QuestionView';
 import { Screen } from '../../components/templates/Screen';
 import type { ScreenProps } from '../../navigation/stack';
+
+/** Ids are random, so their order is a shuffle that holds still. */
+function withTokensShuffled(question: Question): Question {
+  return question.type === 'drag'
+    ? {
+        ...question,
+        tokens: [...question.tokens].sort((left, right) => left.id.localeCompare(right.id)),
+      }
+    : question;
+}
 
 export function QuestionPreviewScreen({
   route,
@@ -18,7 +28,13 @@ export function QuestionPreviewScreen({
       header={<InnerHeader title="Preview" onBack={navigation.goBack} />}
       banner={<StatusStrip icon={Eye} tone="info" message="As candidates see it. Try it out." />}
     >
-      <QuestionView {...route.params} value={value} onChange={setValue} readOnly={false} />
+      <QuestionView
+        question={withTokensShuffled(route.params.question)}
+        number={route.params.number}
+        value={value}
+        onChange={setValue}
+        readOnly={false}
+      />
     </Screen>
   );
 }

@@ -7,7 +7,7 @@ export const useStyles = themedStyles(({ colors }) => ({
     paddingTop: 12,
     paddingBottom: spacing.xs,
   },
-  listHeader: { gap: 12 },
+  group: { gap: 12 },
   arrows: { flexDirection: 'row', marginRight: -spacing.sm },
   sectionCount: { flex: 1, paddingVertical: spacing.sm },
   stack: { gap: spacing.sm },

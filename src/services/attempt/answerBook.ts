@@ -50,11 +50,8 @@ export class AnswerBook {
     return this.logs;
   }
 
-  /** Stores a newly started attempt, in one write. */
-  storeWhole(): Promise<void> {
-    Object.entries(entriesOf(this.attempt)).forEach(([key, value]) => this.writes.put(key, value));
-    Object.entries(this.timeSpentMs).forEach(([id, spent]) => this.put(`time/${id}`, spent));
-    this.setAnswers(Object.values(this.state.getState().answers));
+  storeWhole(fresh: StoredSitting): Promise<void> {
+    Object.entries(entriesOf(fresh)).forEach(([key, value]) => this.writes.put(key, value));
     return this.flush();
   }
 

@@ -74,7 +74,7 @@ export class ExamDesk {
     const started = await api.call(routes.start, { attemptId, body: { deviceId } });
     // How wrong the clock was before Start is no concern of this attempt.
     clock.takeJump();
-    return this.sitting(attemptId) ?? this.begin(started);
+    return this.sitting(attemptId) ?? this.begin(freshSitting(started));
   }
 
   /** Hands in what the server holds, for an attempt whose own phone is gone. */
@@ -109,9 +109,9 @@ export class ExamDesk {
     return this.restoring;
   }
 
-  private async begin(started: StartedAttempt): Promise<Sitting> {
-    const book = new AnswerBook(this.dependencies, this.userId, freshSitting(started));
-    const stored = book.storeWhole();
+  private async begin(fresh: StoredSitting): Promise<Sitting> {
+    const book = new AnswerBook(this.dependencies, this.userId, fresh);
+    const stored = book.storeWhole(fresh);
     const sitting = this.seat(book);
     await stored;
     return sitting;

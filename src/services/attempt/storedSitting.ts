@@ -22,6 +22,7 @@ interface Header extends Omit<Attempt, 'paper'> {
 
 /** The stored format: these keys, as JSON, under `v1/sittings/<user>/<attempt>/`. */
 export interface StoredEntries {
+  /** Written last and removed first: without it, the rest is not an attempt. */
   header: Header;
   currentQuestionId?: string;
   logs?: LogEntry[];
@@ -37,24 +38,48 @@ export function sittingPrefix(userId: string, attemptId: string): string {
   return `${userPrefix(userId)}${attemptId}/`;
 }
 
-export function entriesOf({ paper: { sections, ...paper }, ...attempt }: Attempt): StoredEntries {
-  const entries: StoredEntries = { header: { ...attempt, paper, sections: [] } };
+export function entriesOf({
+  attempt: started,
+  answers,
+  timeSpentMs,
+}: StoredSitting): StoredEntries {
+  const {
+    paper: { sections, ...paper },
+    ...attempt
+  } = started;
+  const header: Header = { ...attempt, paper, sections: [] };
+  const entries: Omit<StoredEntries, 'header'> = {};
   for (const { questions, ...section } of sections) {
-    entries.header.sections.push({ ...section, questionIds: questions.map(({ id }) => id) });
+    header.sections.push({ ...section, questionIds: questions.map(({ id }) => id) });
     questions.forEach(question => (entries[`question/${question.id}`] = question));
   }
-  return entries;
+  Object.entries(answers).forEach(([id, answer]) => (entries[`answer/${id}`] = answer));
+  Object.entries(timeSpentMs).forEach(([id, spent]) => (entries[`time/${id}`] = spent));
+  return { ...entries, header };
 }
 
 export async function readSittings(storage: StoragePort, userId: string): Promise<StoredSitting[]> {
   const keys = (await storage.keys()).filter(key => key.startsWith(userPrefix(userId)));
   const stored = await storage.getMany(keys);
-  const byAttempt: Record<string, Record<string, unknown>> = {};
+  const byAttempt: Record<string, Partial<StoredEntries> & Record<string, unknown>> = {};
   for (const key of keys) {
     const [attemptId = '', ...name] = key.slice(userPrefix(userId).length).split('/');
     (byAttempt[attemptId] ??= {})[name.join('/')] = JSON.parse(String(stored[key]));
   }
-  return Object.values<unknown>(byAttempt).map(entries => toSitting(entries as StoredEntries));
+  const sittings = [];
+  for (const [attemptId, entries] of Object.entries(byAttempt)) {
+    if (entries.header) {
+      sittings.push(toSitting(entries as StoredEntries));
+    } else {
+      await eraseSitting(storage, sittingPrefix(userId, attemptId));
+    }
+  }
+  return sittings;
+}
+
+export async function eraseSitting(storage: StoragePort, prefix: string): Promise<void> {
+  await storage.removeMany([`${prefix}header`]);
+  await storage.removeMany((await storage.keys()).filter(key => key.startsWith(prefix)));
 }
 
 function toSitting(entries: StoredEntries): StoredSitting {

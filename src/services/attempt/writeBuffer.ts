@@ -1,4 +1,5 @@
 import type { StoragePort } from '../ports';
+import { eraseSitting } from './storedSitting';
 
 /** Writes values under one prefix, in order. What fails to be written waits for the next flush. */
 export class WriteBuffer {
@@ -12,7 +13,7 @@ export class WriteBuffer {
     private readonly onWritten: (succeeded: boolean) => void,
   ) {}
 
-  /** Values put in the same turn of the event loop are written together, or not at all. */
+  /** Values put in the same turn of the event loop are written together. */
   put(key: string, value: unknown): void {
     this.unwritten[this.prefix + key] = JSON.stringify(value);
     void this.flush();
@@ -27,8 +28,7 @@ export class WriteBuffer {
   async erase(): Promise<void> {
     this.erased = true;
     await this.lastWrite;
-    const keys = await this.storage.keys();
-    await this.storage.removeMany(keys.filter(key => key.startsWith(this.prefix)));
+    await eraseSitting(this.storage, this.prefix);
   }
 
   private async writeUnwritten(): Promise<void> {

@@ -90,6 +90,10 @@ export class DraftShelf {
       );
       changed.forEach(([key, value]) => this.written.set(key, value));
     }
+    if (!work) {
+      // First, so that an interrupted removal leaves no draft with questions missing.
+      await this.storage.removeMany([this.prefix + HEAD]);
+    }
     if (dropped.length > 0) {
       await this.storage.removeMany(dropped);
     }

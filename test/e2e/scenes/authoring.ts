@@ -86,6 +86,7 @@ export const authoringTours: Tours = {
     await scene('editor-publish');
     await world.db.updateTable('tests').set({ version: 2, title: 'Spring Mock' }).execute();
     await button(page, 'Publish now').click();
+    await button(page, 'Review someone else’s changes').click();
     await shown(page, 'Someone else edited this test');
     await scene('editor-clash');
   },

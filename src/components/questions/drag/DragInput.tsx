@@ -1,6 +1,6 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { Animated, View } from 'react-native';
 import { asPlacements } from '../../../../core/rules/answers';
 import { radii, spacing, themedStyles } from '../../../theme';
 import { Button } from '../../atoms/Button';
@@ -11,6 +11,7 @@ import type { InputProps } from '../inputProps';
 import type { Scroller } from '../useScroller';
 import { placeToken, slotOf } from './placeToken';
 import { Token } from './Token';
+import { TokenFace } from './TokenFace';
 import { useDragBoard } from './useDragBoard';
 
 export function DragInput({
@@ -37,12 +38,10 @@ export function DragInput({
   }
 
   const shared = { board, disabled: readOnly, onDrop: drop };
-  // A dragged token has to pass over the other rows, so its own row is raised.
-  const holdsDragged = (slotId?: string): boolean =>
-    board.draggedTokenId !== undefined && slotOf(placements, board.draggedTokenId) === slotId;
+  const { ghost, translation } = board;
 
   return (
-    <View style={styles.board}>
+    <View ref={board.frame} collapsable={false} style={styles.board}>
       {question.slots.map(slot => {
         const token = question.tokens.find(({ id }) => id === placements[slot.id]);
         const hovered = board.hoveredSlotId === slot.id;
@@ -50,7 +49,7 @@ export function DragInput({
           <View
             key={slot.id}
             ref={view => board.registerSlot(slot.id, view)}
-            style={[styles.slot, hovered && styles.hovered, holdsDragged(slot.id) && styles.raised]}
+            style={[styles.slot, hovered && styles.hovered]}
           >
             <Text style={styles.half}>{slot.label}</Text>
             <View style={styles.half}>
@@ -66,12 +65,7 @@ export function DragInput({
           </View>
         );
       })}
-      <Row
-        wraps
-        role="group"
-        aria-label="Tokens"
-        style={[styles.tray, holdsDragged() && styles.raised]}
-      >
+      <Row wraps role="group" aria-label="Tokens" style={styles.tray}>
         {spare.map(token => (
           <Token
             {...shared}
@@ -99,6 +93,18 @@ export function DragInput({
       <Text aria-live="polite" variant="captionStrong" color="info">
         {prompt}
       </Text>
+      {ghost && (
+        <Animated.View
+          aria-hidden
+          style={[
+            styles.ghost,
+            ghost.box,
+            { transform: [...translation.getTranslateTransform(), { rotate: '-3deg' }] },
+          ]}
+        >
+          <TokenFace text={question.tokens.find(({ id }) => id === ghost.tokenId)?.text} />
+        </Animated.View>
+      )}
     </View>
   );
 }
@@ -117,7 +123,12 @@ const useStyles = themedStyles(({ colors }) => ({
     backgroundColor: colors.card,
   },
   hovered: { borderColor: colors.success },
-  raised: { zIndex: 1 },
+  ghost: {
+    position: 'absolute',
+    pointerEvents: 'none',
+    borderRadius: radii.field,
+    boxShadow: `0 8px 16px ${colors.raisedShadow}`,
+  },
   half: { flex: 1 },
   tray: {
     minHeight: 68,

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { Animated } from 'react-native';
 import type { View } from 'react-native';
 import type { Scroller } from '../useScroller';
@@ -15,33 +15,38 @@ export interface Finger {
   absoluteY: number;
 }
 
-interface Band {
-  top: number;
-  bottom: number;
-}
+type Bounds = Record<'left' | 'top' | 'bottom' | 'width', number>;
 
 /** Positions are in the window, as they were when the drag began. */
 interface Drag {
   origin: Finger;
   finger: Finger;
   scrollAtStart: number;
-  slots: Map<string, Band>;
-  viewport?: Band;
+  slots: Map<string, Bounds>;
+  viewport: Bounds;
+}
+
+interface Ghost {
+  tokenId: string;
+  box: { left: number; top: number; width: number };
 }
 
 export interface DragBoard {
-  draggedTokenId: string | undefined;
+  frame: RefObject<View | null>;
+  /** A copy follows the finger: raising the token itself would remount it and end the gesture. */
+  ghost: Ghost | undefined;
   hoveredSlotId: string | undefined;
   translation: Animated.ValueXY;
   registerSlot(slotId: string, view: View | null): void;
-  lift(tokenId: string, origin: Finger): void;
+  lift(tokenId: string, token: View | null, origin: Finger): void;
   move(finger: Finger): void;
   /** Returns the slot under the finger. */
   release(finger: Finger): string | undefined;
 }
 
 export function useDragBoard(scroller: Scroller): DragBoard {
-  const [draggedTokenId, setDraggedTokenId] = useState<string>();
+  const frame = useRef<View>(null);
+  const [ghost, setGhost] = useState<Ghost>();
   const [hoveredSlotId, setHoveredSlotId] = useState<string>();
   const [translation] = useState(() => new Animated.ValueXY());
   const [slotViews] = useState(() => new Map<string, View | null>());
@@ -62,7 +67,7 @@ export function useDragBoard(scroller: Scroller): DragBoard {
   }
 
   const scrollAtEdge = useEffectEvent(() => {
-    if (drag.current?.viewport) {
+    if (drag.current) {
       const { finger, viewport } = drag.current;
       const direction =
         Number(finger.absoluteY > viewport.bottom - EDGE) -
@@ -74,41 +79,37 @@ export function useDragBoard(scroller: Scroller): DragBoard {
     }
   });
   useEffect(() => {
-    const timer = draggedTokenId ? setInterval(() => scrollAtEdge(), FRAME_MS) : undefined;
+    const timer = ghost ? setInterval(() => scrollAtEdge(), FRAME_MS) : undefined;
     return () => clearInterval(timer);
-  }, [draggedTokenId]);
+  }, [ghost]);
 
   return {
-    draggedTokenId,
+    frame,
+    ghost,
     hoveredSlotId,
     translation,
     move: follow,
     registerSlot(slotId, view) {
       slotViews.set(slotId, view);
     },
-    lift(tokenId, origin) {
-      const begun: Drag = {
-        origin,
-        finger: origin,
-        scrollAtStart: scroller.offset(),
-        slots: new Map(),
-      };
-      drag.current = begun;
-      measure(scroller.viewport.current, band => (begun.viewport = band));
-      slotViews.forEach((view, slotId) => measure(view, band => begun.slots.set(slotId, band)));
-      setDraggedTokenId(tokenId);
+    lift(tokenId, token, origin) {
+      const slots = new Map([...slotViews].map(([slotId, view]) => [slotId, boundsOf(view)]));
+      const viewport = boundsOf(scroller.viewport.current);
+      drag.current = { origin, finger: origin, scrollAtStart: scroller.offset(), slots, viewport };
+      const [board, { left, top, width }] = [boundsOf(frame.current), boundsOf(token)];
+      setGhost({ tokenId, box: { left: left - board.left, top: top - board.top, width } });
     },
     release(finger) {
       const slotId = follow(finger);
       drag.current = null;
       translation.setValue({ x: 0, y: 0 });
-      setDraggedTokenId(undefined);
+      setGhost(undefined);
       setHoveredSlotId(undefined);
       return slotId;
     },
   };
 }
 
-function measure(view: View | null, receive: (band: Band) => void): void {
-  view?.measureInWindow((_left, top, _width, height) => receive({ top, bottom: top + height }));
+function boundsOf(view: View | null): Bounds {
+  return view?.getBoundingClientRect() ?? { left: 0, top: 0, bottom: 0, width: 0 };
 }

@@ -1,6 +1,7 @@
 import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
+import ScanFace from 'lucide-react-native/icons/scan-face';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import type { CandidateRecord, FlagKind } from '../../../../core/contract';
@@ -77,6 +78,28 @@ export function Concerns({ record }: { record: CandidateRecord }): ReactElement 
                 title: 'Hand in this attempt?',
                 message: `It is scored on the ${counted(record.answered, 'answer')} received. Any that arrive afterwards count only if you say so.`,
                 confirmLabel: 'Hand in',
+              }}
+            />
+          }
+        />
+      )}
+      {record.mayWaiveFace && (
+        <ConcernCard
+          icon={ScanFace}
+          tone="info"
+          title="No face check yet"
+          message="If the camera cannot find their face, have a proctor check who they are and excuse them."
+          actions={
+            <ActionButton
+              attemptId={attemptId}
+              request={{ action: 'waive_face' }}
+              label="Excuse the face check"
+              variant="outlined"
+              question={{
+                title: 'Excuse the face check?',
+                message:
+                  'For 30 minutes, one phone signed in to this account can start without it.',
+                confirmLabel: 'Excuse',
               }}
             />
           }

@@ -8,7 +8,7 @@ import { useSectionNotices } from '../useSectionNotices';
 import { ExamHeader, type Panel } from './ExamHeader';
 import { Palette } from './Palette';
 import { QuestionControls } from './QuestionControls';
-import { SubmitDialog } from './SubmitDialog';
+import { SubmitDialog } from './SubmitConfirmation';
 import { SectionTimer } from './Timers';
 import { Warnings } from './Warnings';
 

@@ -1,13 +1,12 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { Button } from '../../../components/atoms/Button';
 import { Text } from '../../../components/atoms/Text';
 import { Sheet } from '../../../components/organisms/Sheet';
 import { spacing } from '../../../theme';
 import { GRID_MARGIN, layOutPalette } from '../paletteLayout';
 import type { QuestionProps } from '../useSitting';
 import { PaletteCell } from './PaletteCell';
-import { SubmitDialog } from './SubmitDialog';
+import { SubmitFooter } from './SubmitConfirmation';
 import { Tally } from './Tally';
 
 /** Rows above the current question's that are in view on opening. */
@@ -25,7 +24,6 @@ export function Palette({
     [sitting, width, fontScale],
   );
   const currentRow = rows.findIndex(({ questions }) => questions.includes(current));
-  const [submitting, setSubmitting] = useState(false);
 
   return (
     <Sheet
@@ -33,7 +31,7 @@ export function Palette({
       scroll={false}
       title="All questions"
       onClose={onClose}
-      footer={<Button label="Submit test" variant="accent" onPress={() => setSubmitting(true)} />}
+      footer={<SubmitFooter sitting={sitting} />}
     >
       <Tally sitting={sitting} style={styles.tally} />
       <FlatList
@@ -75,8 +73,6 @@ export function Palette({
           </View>
         )}
       />
-      {/* Inside the sheet, since iOS cannot present one modal while another is leaving. */}
-      {submitting && <SubmitDialog sitting={sitting} onCancel={() => setSubmitting(false)} />}
     </Sheet>
   );
 }

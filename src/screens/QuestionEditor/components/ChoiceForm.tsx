@@ -2,7 +2,8 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Square from 'lucide-react-native/icons/square';
 import SquareCheck from 'lucide-react-native/icons/square-check';
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { withItem, withoutItem } from '../../../../core/authoring/edits';
 import type { KeyedQuestionOf } from '../../../../core/contract';
 import { Icon } from '../../../components/atoms/Icon';
@@ -23,6 +24,8 @@ const LOOKS = {
   msq: { role: 'checkbox', off: Square, on: SquareCheck, hint: 'Tick every correct one.' },
 } as const;
 
+const LEADS_ON = { enterKeyHint: 'next', submitBehavior: 'submit' } as const;
+
 function withKey(question: ChoiceQuestion, correct: string[]): ChoiceQuestion {
   return question.type === 'msq'
     ? { ...question, answerKey: correct }
@@ -35,6 +38,7 @@ export function ChoiceForm({
   onChange,
 }: FieldsProps<ChoiceQuestion>): ReactElement {
   const styles = useStyles();
+  const inputs = useRef<(TextInput | null)[]>([]);
   const { options } = question;
   const look = LOOKS[question.type];
   const correct = [question.answerKey ?? []].flat();
@@ -56,6 +60,11 @@ export function ChoiceForm({
           <PartField
             key={id}
             label={label}
+            ref={input => {
+              inputs.current[index] = input;
+            }}
+            {...(index < options.length - 1 && LEADS_ON)}
+            onSubmitEditing={() => inputs.current[index + 1]?.focus()}
             value={text}
             onChangeText={typed =>
               onChange({ ...question, options: withItem(options, { id, text: typed }) })

@@ -8,7 +8,7 @@ import { Card } from '../../../components/atoms/Card';
 import { IconButton } from '../../../components/atoms/IconButton';
 import { Text } from '../../../components/atoms/Text';
 import { FieldMessage } from '../../../components/molecules/FieldMessage';
-import { TextField } from '../../../components/molecules/TextField';
+import { TextField, type TextFieldProps } from '../../../components/molecules/TextField';
 import { useServices } from '../../../context/AppContext';
 import { useStyles } from '../styles';
 
@@ -53,10 +53,7 @@ export function PartsCard({
   );
 }
 
-interface PartFieldProps {
-  label: string;
-  value: string;
-  onChangeText(text: string): void;
+interface PartFieldProps extends TextFieldProps {
   onRemove(): void;
   leading?: ReactNode;
 }

@@ -17,7 +17,7 @@ interface ClashChoiceProps {
 export function ClashChoice({ clashes, onChoose }: ClashChoiceProps): ReactElement {
   const styles = useStyles();
   const focused = useIsFocused();
-  const [open, setOpen] = useState(true);
+  const [open, setOpen] = useState(false);
   return (
     <>
       <Button label="Review someone else’s changes" icon={GitMerge} onPress={() => setOpen(true)} />

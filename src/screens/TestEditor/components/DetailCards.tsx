@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { MINUTE_MS } from '../../../../core/rules/limits';
 import { readTypedNumber } from '../../../../core/text/typedNumber';
 import { Card } from '../../../components/atoms/Card';
+import { GroupLabel } from '../../../components/atoms/GroupLabel';
 import { Text } from '../../../components/atoms/Text';
 import { ChoiceRow } from '../../../components/molecules/ChoiceRow';
 import { NumberField } from '../../../components/molecules/NumberField';
@@ -119,11 +120,10 @@ export function ScheduleCard({
 }
 
 export function ChecksCard({ draft, state, errorFor }: DetailCardProps): ReactElement {
+  const styles = useStyles();
   return (
-    <Card>
-      <Text variant="cardTitle" heading>
-        Checks before the test
-      </Text>
+    <View style={styles.group}>
+      <GroupLabel>Checks before the test</GroupLabel>
       {CHECKS.map(({ setting, ...look }) => (
         <ToggleRow
           key={setting}
@@ -135,6 +135,6 @@ export function ChecksCard({ draft, state, errorFor }: DetailCardProps): ReactEl
       {state.content.proctorRequired && (
         <ProctorCode draft={draft} state={state} error={errorFor('proctorCode')} />
       )}
-    </Card>
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import CalendarX from 'lucide-react-native/icons/calendar-x';
+import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { outlineOf, totalsOf } from '../../../../core/rules/outline';
 import { formatDateAndTime, formatZone } from '../../../../core/text/localTime';
@@ -26,7 +27,7 @@ export function LockedSummary({ draft, state }: DraftProps): ReactElement {
           <Text variant="bar" style={styles.fill}>
             {content.title}
           </Text>
-          <Chip label={content.kind === 'full' ? 'Full-length' : 'Sectional'} />
+          <Chip icon={Lock} label="Locked" />
         </Row>
         <CheckChips test={content} />
         <Row>

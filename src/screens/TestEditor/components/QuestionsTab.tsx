@@ -50,7 +50,7 @@ export function QuestionsTab({
   }
 
   const header = (
-    <View style={styles.listHeader}>
+    <View style={styles.group}>
       <SectionTabs
         draft={draft}
         sections={sections}

@@ -26,13 +26,11 @@ function statusOf(state: DraftState, locked: boolean): [string, ColorToken] {
     const comfort = unsaved && state.keptOnDevice ? ' Your changes are kept on this device.' : '';
     return [describeFailure(state.failure) + comfort, 'danger'];
   }
-  if (locked) {
-    return unsaved
-      ? [
-          'The test opened before these changes were saved. Copy it to a new draft to keep them.',
-          'danger',
-        ]
-      : ['Editing locked when the test opened', 'muted'];
+  if (locked && unsaved) {
+    return [
+      'The test opened before these changes were saved. Copy it to a new draft to keep them.',
+      'danger',
+    ];
   }
   if (unsaved && !state.keptOnDevice) {
     return ['This device couldn’t keep a copy. Save before you close the app.', 'danger'];
@@ -42,6 +40,12 @@ function statusOf(state: DraftState, locked: boolean): [string, ColorToken] {
   }
   if (unsaved) {
     return ['Unsaved changes, kept on this device', 'warning'];
+  }
+  if (state.issued?.proctorsMailed === 0 && state.content.proctorRequired) {
+    return [`Saved. No proctor was mailed, so note the code: ${state.issued.code}`, 'warning'];
+  }
+  if (locked) {
+    return ['Editing locked when the test opened', 'muted'];
   }
   return [needsSaving(state) ? 'Not saved yet' : 'Everything is saved', 'muted'];
 }

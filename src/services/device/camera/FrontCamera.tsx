@@ -5,7 +5,12 @@ import { Camera, CommonResolutions, usePhotoOutput } from 'react-native-vision-c
 import type { CameraPreviewProps } from '../../ports';
 import { captureJpeg } from './captureJpeg';
 
-export function FrontCamera({ ref, onStarted, onError }: CameraPreviewProps): ReactElement {
+export function FrontCamera({
+  ref,
+  onStarted,
+  onInterrupted,
+  onError,
+}: CameraPreviewProps): ReactElement {
   const photoOutput = usePhotoOutput({ targetResolution: CommonResolutions.HD_4_3 });
   useImperativeHandle(ref, () => ({ capture: () => captureJpeg(photoOutput) }), [photoOutput]);
 
@@ -20,6 +25,8 @@ export function FrontCamera({ ref, onStarted, onError }: CameraPreviewProps): Re
       // Android's default surface cannot be layered or given rounded corners.
       implementationMode="compatible"
       onPreviewStarted={onStarted}
+      onInterruptionStarted={onInterrupted}
+      onInterruptionEnded={onStarted}
       onError={onError}
     />
   );
