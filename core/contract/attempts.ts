@@ -118,7 +118,12 @@ export const attemptRoutes = {
     access: ['candidate'],
     repeatable: true,
     body: fromDeviceSchema.extend({ responses: revisionBatchSchema }),
-    reply: z.object({ receipts: z.array(receiptSchema), handedIn: z.boolean() }),
+    reply: z.object({
+      receipts: z.array(receiptSchema),
+      handedIn: z.boolean(),
+      /** For an empty batch: the answers whose newest revision came from another device. */
+      fromElsewhere: z.array(revisionSchema).optional(),
+    }),
   },
   saveLogs: {
     method: 'POST',

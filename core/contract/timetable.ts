@@ -12,6 +12,7 @@ const assignedTestSchema = testSettingsSchema.extend({
   attempt: z.object({
     id: idSchema,
     state: attemptStateSchema,
+    /** Or the last section's close, if that comes first. */
     deadline: instantSchema.nullable(),
   }),
   /** Null until the attempt has been handed in. */

@@ -1,4 +1,11 @@
-import type { Paper, Question, Section, TestSettings, TestState } from '../contract';
+import type {
+  Paper,
+  Question,
+  Section,
+  SectionOutline,
+  TestSettings,
+  TestState,
+} from '../contract';
 import { MINUTE_MS } from './limits';
 
 export interface Span {
@@ -89,4 +96,12 @@ export function scheduleOf(
     startsAt: startedAt,
     endsAt: Math.max(...sections.map(span => span.closesAt)),
   };
+}
+
+export function answeringEndsAt(
+  { kind, outline }: { kind: Paper['kind']; outline: SectionOutline[] },
+  times: AttemptTimes,
+): number {
+  const sections = outline.map(section => ({ ...section, questions: [] }));
+  return scheduleOf({ kind, sections }, times).endsAt;
 }

@@ -65,9 +65,10 @@ export class ServerClock {
         const wasAhead = serverTime < sentAt && rewindsAtSending === this.rewinds;
         if (wasAhead) {
           this.rewinds += 1;
-        }
-        if (wasAhead || serverTime > this.estimate()) {
-          this.correctTo(serverTime, wasAhead ? sentAt - serverTime : serverTime - this.estimate());
+          // The reply may have waited long to be opened, so only the proven error is taken off.
+          this.correctTo(this.estimate() - (sentAt - serverTime), sentAt - serverTime);
+        } else if (serverTime > this.estimate()) {
+          this.correctTo(serverTime, serverTime - this.estimate());
         }
       },
     };

@@ -29,8 +29,12 @@ export class SessionKeeper {
   /** Does nothing if that session has ended meanwhile. */
   renew(session: Session): Promise<void> {
     return this.inTurn(async () => {
-      if (this.current?.sessionSecret === session.sessionSecret) {
-        await this.save(session);
+      const { current } = this;
+      if (current?.sessionSecret === session.sessionSecret) {
+        // With a full disk, the stored refresh token stays good while its successor goes unused.
+        await this.save(session).catch(() =>
+          this.state.setState({ session: { ...session, refreshToken: current.refreshToken } }),
+        );
       }
     });
   }

@@ -98,3 +98,15 @@ test('the device is held awake exactly while answering, and keeps nothing after 
     'reconnect',
   ]);
 });
+
+test('a slow link does not keep reporting its own reconnection', async () => {
+  const { phone, sitting } = await beginExam();
+  const calls = recordCalls(phone, request =>
+    room.time.sleep(4500).then(() => room.http.send(request)),
+  );
+
+  sitting().answer(mcq.id, mcq.answerKey);
+  await room.time.pass(5 * MINUTE_MS);
+
+  expect(calls.map(({ path }) => path.split('/').pop())).toEqual(['responses', 'logs']);
+});

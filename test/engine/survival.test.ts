@@ -7,7 +7,7 @@ import { stageOf, unsentRevisions } from '../../src/services/attempt/selectors';
 import { rightAnswer } from '../support/sampleExam';
 import { beginExam, exam, room } from './fixture';
 
-const { mcq, msq, short } = exam.questions;
+const { mcq, short } = exam.questions;
 
 test('submitting offline in the last minute and reconnecting ten minutes later gives the full score, flagged late', async () => {
   const { phone, sitting, attemptId } = await beginExam();
@@ -151,42 +151,6 @@ test('answers outlast both tokens’ expiry and a restart', async () => {
   expect(await room.recordOf(attemptId)).toMatchObject({ score: 4, flags: ['late_answers'] });
 });
 
-test('after a hand-in on one phone, a second phone’s queue is kept but leaves the result alone', async () => {
-  const { phone, sitting, user, attemptId } = await beginExam();
-  sitting().answer(mcq.id, mcq.answerKey);
-  await room.time.pass(1000);
-  phone.setConnected(false);
-  sitting().answer(msq.id, msq.answerKey);
-
-  const second = await (await room.phoneOf(user)).desk.start(attemptId);
-  expect(second.state.getState().answers[mcq.id].revision.value).toBe(mcq.answerKey);
-  second.submit();
-  await room.time.pass(1000);
-  phone.setConnected(true);
-  await room.time.pass(1000);
-
-  expect(second.state.getState().result).toMatchObject({ score: 4 });
-  expect(sitting().state.getState().result).toEqual(second.state.getState().result);
-  expect(await room.recordOf(attemptId)).toMatchObject({
-    score: 4,
-    flags: ['answers_after_hand_in', 'second_device'],
-  });
-});
-
-test('marking a question on a second phone does not erase the first phone’s unsent answer', async () => {
-  const { phone, sitting, user, attemptId } = await beginExam();
-  phone.setConnected(false);
-  await room.time.pass(MINUTE_MS);
-  sitting().answer(short.id, 'Hz');
-  await room.time.pass(MINUTE_MS);
-  (await (await room.phoneOf(user)).desk.start(attemptId)).setMarkedForReview(short.id, true);
-
-  phone.setConnected(true);
-  await room.time.pass(1000);
-
-  expect((await room.recordOf(attemptId)).answers).toEqual({ [short.id]: 'Hz' });
-});
-
 test('a slow acknowledgement of an old revision does not stand for a newer one', async () => {
   const { phone, sitting, attemptId } = await beginExam();
   phone.http = { send: request => room.http.send(request).finally(() => room.time.sleep(6000)) };
@@ -230,4 +194,37 @@ test('an answer after a restart outranks ones that reached the server but never 
   await room.time.pass(5000);
 
   expect((await room.recordOf(attemptId)).answers).toEqual({ [short.id]: 'Hz' });
+});
+
+test('with a full disk, answers keep reaching the server through token refreshes', async () => {
+  const { phone, sitting, attemptId } = await beginExam({ durationMin: 60 });
+  phone.diskFull = true;
+  for (const text of ['H', 'Hertz', 'Hz']) {
+    await room.time.pass(16 * MINUTE_MS);
+    sitting().answer(short.id, text);
+  }
+  await room.time.pass(5000);
+  expect((await room.recordOf(attemptId)).answers).toEqual({ [short.id]: 'Hz' });
+
+  phone.diskFull = false;
+  await phone.launch();
+  await expect(phone.services.api.call(routes.me, {})).resolves.toMatchObject({
+    role: 'candidate',
+  });
+});
+
+test('an app killed while storing a paper opens with all of it or none', async () => {
+  for (let awaits = 1; awaits <= 24; awaits++) {
+    const { user, attemptId } = await room.assign({ sections: exam.sections });
+    const phone = await room.phoneOf(user);
+    let left = awaits;
+    phone.shouldDie = () => --left === 0;
+    void phone.desk.start(attemptId);
+    await room.time.pass(0);
+    phone.shouldDie = () => false;
+
+    await phone.launch();
+
+    expect((await phone.desk.start(attemptId)).questions).toHaveLength(7);
+  }
 });

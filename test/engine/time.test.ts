@@ -133,3 +133,49 @@ test('timed sections take turns, keep the last character, and end the test when 
     flags: [],
   });
 });
+
+test('a reply opened after a sleep does not turn the clock back', async () => {
+  const { phone, attemptId, timeLeft } = await beginExam();
+  phone.clockError = 40;
+  phone.http = {
+    send: request => room.http.send(request).finally(() => room.time.sleep(3 * MINUTE_MS + 1)),
+  };
+  await phone.sleepFor(3 * MINUTE_MS);
+  phone.http = room.http;
+
+  await room.time.pass(2 * MINUTE_MS);
+
+  expect(timeLeft()).toBe(25 * MINUTE_MS);
+  expect((await room.recordOf(attemptId)).flags).toEqual([]);
+});
+
+test('a section closed by a clock that jumped in the background reopens by itself', async () => {
+  const { phone, sitting } = await beginExam({
+    kind: 'sectional',
+    sections: [section('Units', [short], 10), section('Laws', [fill], 10)],
+  });
+  phone.setInFront(false);
+  await room.time.pass(5000);
+  phone.clockError = 12 * MINUTE_MS;
+
+  phone.setInFront(true);
+  await room.time.pass(0);
+
+  expect(Object.values(sitting().state.getState().sectionPhases)).toEqual(['open', 'upcoming']);
+});
+
+test('time hidden from the timer just before handing in is flagged', async () => {
+  const { phone, sitting, attemptId } = await beginExam({ durationMin: 1 });
+  phone.setConnected(false);
+  phone.kill();
+  await room.time.pass(110_000);
+  phone.clockError = -110_000;
+  await phone.launch();
+  sitting().submit();
+  await room.time.pass(0);
+
+  phone.setConnected(true);
+  await room.time.pass(0);
+
+  expect((await room.recordOf(attemptId)).flags).toEqual(['clock_jump']);
+});

@@ -1,5 +1,4 @@
 import { webcrypto } from 'node:crypto';
-import { setTimeout as pause } from 'node:timers/promises';
 import { ApiError, isOnceOnly, plainErrorText, routes } from '../../core/contract';
 import type { Role, Route } from '../../core/contract';
 import {
@@ -114,5 +113,7 @@ async function suffer(fault?: Fault) {
   if (fault === 'unreachable') {
     throw new Error('Unreachable');
   }
-  return typeof fault === 'number' ? refuse(CODE_BY_STATUS[fault]) : fault && pause(fault.delayMs);
+  return typeof fault === 'number'
+    ? refuse(CODE_BY_STATUS[fault])
+    : fault && new Promise(resolve => setTimeout(resolve, fault.delayMs));
 }

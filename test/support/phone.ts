@@ -106,6 +106,10 @@ export class Phone {
           (...args: unknown[]) =>
             survives() ? hold(target[name](...args)).finally(() => survives() || never()) : never(),
       });
+    const unlessFull =
+      <Value>(write: (value: Value) => Promise<void>) =>
+      (value: Value) =>
+        this.diskFull ? Promise.reject(new Error('Disk full')) : write(value);
     const subscriptions = (listeners: Listeners) => ({
       subscribe(listener: (value: boolean) => void) {
         listeners.add(listener);
@@ -128,13 +132,12 @@ export class Phone {
         subtle: mortal(subtle),
         getRandomValues: bytes => webcrypto.getRandomValues(bytes),
       },
-      keystore: mortal(this.keystore),
+      keystore: mortal({ ...this.keystore, write: unlessFull(this.keystore.write) }),
       // In small batches, so that a kill can fall in the middle of a small paper.
       storage: inBatches(
         mortal<typeof storage>({
           ...storage,
-          setMany: entries =>
-            this.diskFull ? Promise.reject(new Error('Disk full')) : storage.setMany(entries),
+          setMany: unlessFull(storage.setMany),
         }),
         5,
       ),

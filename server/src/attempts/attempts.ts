@@ -42,7 +42,10 @@ export async function updateAttempt(
   return { ...row, test: attempt.test };
 }
 
-export function timesOf({ startedAt, deadline }: Attempt): AttemptTimes {
+export function timesOf({
+  startedAt,
+  deadline,
+}: Pick<Attempt, 'startedAt' | 'deadline'>): AttemptTimes {
   if (!startedAt || !deadline) {
     throw new ApiError('not_started', 'This test has not been started.');
   }

@@ -49,3 +49,19 @@ export async function admitDevice(
     .executeTakeFirstOrThrow();
   return Boolean(numInsertedOrUpdatedRows);
 }
+
+/** Whether the candidate has since gone through Start on another device. */
+export async function wasReplaced(
+  { db }: Context,
+  attemptId: string,
+  deviceId: string,
+): Promise<boolean> {
+  const latestFirst = await db
+    .selectFrom('attemptDevices')
+    .select('deviceId')
+    .where('attemptId', '=', attemptId)
+    .where('admittedAt', 'is not', null)
+    .orderBy('admittedAt', 'desc')
+    .execute();
+  return latestFirst.findIndex(device => device.deviceId === deviceId) > 0;
+}

@@ -1,5 +1,6 @@
+import { ApiError } from '../../../core/contract';
 import type { ReplyOf, routes } from '../../../core/contract';
-import { EARLY_AUTO_SUBMIT_MS } from '../../../core/rules/limits';
+import { EARLY_AUTO_SUBMIT_MS, GRACE_MS } from '../../../core/rules/limits';
 import { scheduleOf } from '../../../core/rules/schedule';
 import { readResult } from '../results/reading';
 import { scoreAttempt } from '../results/scoring';
@@ -7,8 +8,12 @@ import type { Context } from '../services';
 import type { Call } from '../transport/handler';
 import { lockAttempt, timesOf, updateAttempt } from './attempts';
 import type { Attempt } from './attempts';
+import { wasReplaced } from './devices';
 import { raiseFlag } from './journal';
 import { receiveLogs, receiveRevisions } from './receive';
+
+/** Longer than the app waits for any hand-in to travel. */
+const LONGEST_TRANSIT_MS = 45_000;
 
 interface HandIn {
   auto: boolean;
@@ -18,7 +23,7 @@ interface HandIn {
 
 export async function submitAttempt(
   call: Call<typeof routes.submit>,
-): Promise<ReplyOf<typeof routes.submit>> {
+): Promise<ReplyOf<typeof routes.submit> | ApiError> {
   const { admissions, body, now } = call;
   const attempt = await lockAttempt(call, call.params.attemptId);
   const timeLeft = attempt.handedInAt ? 0 : (await endOf(call, attempt)) - now;
@@ -30,6 +35,15 @@ export async function submitAttempt(
 
   const carriesOn = body.auto && timeLeft > EARLY_AUTO_SUBMIT_MS;
   const closesNow = !carriesOn && !attempt.handedInAt;
+  const closesInGrace = closesNow && timeLeft > -GRACE_MS;
+  // The reply will show the phone that its clock was behind, but too late for it to say so.
+  if (closesInGrace && now - call.sentAt > LONGEST_TRANSIT_MS) {
+    await raiseFlag(call, attempt.id, 'clock_jump');
+  }
+  // A phone left running must not close the door on the one that the candidate moved to.
+  if (closesInGrace && body.auto && (await wasReplaced(call, attempt.id, body.deviceId))) {
+    return new ApiError('busy', 'Waiting for your other device to hand in.');
+  }
   await receiveLogs(
     call,
     attempt.id,
@@ -62,7 +76,7 @@ export async function handIn(
   return closed;
 }
 
-async function endOf({ papers, db }: Context, attempt: Attempt): Promise<number> {
+export async function endOf({ papers, db }: Context, attempt: Attempt): Promise<number> {
   const times = timesOf(attempt);
   return scheduleOf(await papers.ofStartedTest(db, attempt.testId), times).endsAt;
 }

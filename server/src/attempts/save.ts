@@ -1,11 +1,13 @@
 import type { ReplyOf, routes } from '../../../core/contract';
 import { takeIn } from '../../../core/rules/intake';
+import { newestByQuestion } from '../../../core/rules/revisions';
 import { scoreAttempt } from '../results/scoring';
 import { inTransaction } from '../services';
 import { requireLiveSession } from '../sessions/authenticate';
 import type { Call } from '../transport/handler';
 import { lockAttempt, updateAttempt } from './attempts';
 import { receiveRevisions } from './receive';
+import { loadRevisions } from './responses';
 
 type SaveCall = Call<typeof routes.saveResponses>;
 type Saved = ReplyOf<typeof routes.saveResponses>;
@@ -23,7 +25,10 @@ export async function saveResponses(call: SaveCall): Promise<Saved> {
     receivedAt: now,
   });
 
-  const isRoutine = !aheadOfSchedule && accepted.every(({ arrival }) => arrival === 'on_time');
+  const isRoutine =
+    body.responses.length > 0 &&
+    !aheadOfSchedule &&
+    accepted.every(({ arrival }) => arrival === 'on_time');
   const save = {
     ...params,
     sessionId: caller.sessionId,
@@ -44,5 +49,11 @@ async function saveUnderLock(call: SaveCall): Promise<Saved> {
   if (attempt.state !== 'in_progress') {
     await scoreAttempt(call, attempt);
   }
-  return { receipts, handedIn: attempt.handedInAt !== null };
+  const fromElsewhere =
+    call.body.responses.length === 0
+      ? [...newestByQuestion(await loadRevisions(call, attempt.id)).values()].filter(
+          ({ deviceId }) => deviceId !== call.body.deviceId,
+        )
+      : undefined;
+  return { receipts, handedIn: attempt.handedInAt !== null, fromElsewhere };
 }

@@ -8,6 +8,7 @@ import type { Call } from '../transport/handler';
 import { findAttempt, lockAttempt, requireEnterable, timesOf, updateAttempt } from './attempts';
 import type { Attempt } from './attempts';
 import { admitDevice, deviceStanding } from './devices';
+import { endOf } from './handIn';
 import { raiseFlag } from './journal';
 import { loadRevisions } from './responses';
 
@@ -29,6 +30,9 @@ export async function startAttempt(call: StartCall): Promise<Started> {
   }
 
   if (attempt.startedAt) {
+    if (now >= (await endOf(call, attempt))) {
+      throw new ApiError('time_over', 'Your time for this test is over.');
+    }
     if (isNewDevice) {
       await raiseFlag(call, attemptId, 'second_device');
     }

@@ -1,8 +1,8 @@
 import { routes } from '../../../core/contract';
 import type { AssignedTest } from '../../../core/contract';
-import { testStateAt } from '../../../core/rules/schedule';
+import { answeringEndsAt, testStateAt } from '../../../core/rules/schedule';
+import { timesOf } from '../attempts/attempts';
 import { SETTINGS_COLUMNS, settingsOf } from '../authoring/testColumns';
-import { toInstant } from '../database/columns';
 import { readHeadlines } from '../results/reading';
 import { serve } from '../transport/handler';
 import type { Handler, SignedInContext } from '../transport/handler';
@@ -24,6 +24,7 @@ async function assignedTests(context: SignedInContext): Promise<AssignedTest[]> 
       'attempts.testId',
       'attempts.id',
       'attempts.state',
+      'attempts.startedAt',
       'attempts.deadline',
     ])
     .where('attempts.userId', '=', caller.userId)
@@ -39,7 +40,11 @@ async function assignedTests(context: SignedInContext): Promise<AssignedTest[]> 
     id: row.testId,
     state: testStateAt(true, row.windowEnd.getTime(), now),
     outline: row.outline,
-    attempt: { id: row.id, state: row.state, deadline: toInstant(row.deadline) },
+    attempt: {
+      id: row.id,
+      state: row.state,
+      deadline: row.startedAt && row.deadline && answeringEndsAt(row, timesOf(row)),
+    },
     result: headlines.get(row.id) ?? null,
   }));
 }

@@ -42,6 +42,7 @@ export async function dispatch(
     ...context,
     caller,
     networkAddress,
+    sentAt,
     params: parseIds(params),
     body: parseBody(route, body),
     operation: { opId, userId: caller?.userId, request: [method, path, body] },

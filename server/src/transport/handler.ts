@@ -12,6 +12,7 @@ export interface Call<R extends Route> extends Context {
   caller: CallerFor<R['access']>;
   operation: Operation;
   networkAddress: string;
+  sentAt: number;
 }
 
 type CallerFor<Access> = Access extends 'public' ? undefined : Caller;

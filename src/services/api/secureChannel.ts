@@ -4,6 +4,7 @@ import {
   PLAIN_STATUS_BY_CODE,
   isApiError,
   plainErrorText,
+  routes,
   sizeLimitOf,
 } from '../../../core/contract';
 import type { Route, Session } from '../../../core/contract';
@@ -22,6 +23,8 @@ import { TransportError } from './failures';
 
 const DECRYPT_RETRIES = 3;
 const TIMEOUT_MS = 20_000;
+/** Its reply is the whole paper. */
+const START_TIMEOUT_MS = 90_000;
 /** A large upload gets as long as it needs at this speed, about that of 2G. */
 const SLOWEST_BYTES_PER_MS = 8;
 
@@ -112,7 +115,9 @@ export class SecureChannel {
       ...(credentials && { authorization: `Bearer ${credentials.accessToken}` }),
       ...(inHeader ? { [ENVELOPE_HEADER]: envelopeText } : { 'content-type': 'application/json' }),
     };
-    const timeoutMs = TIMEOUT_MS + Math.round(envelopeText.length / SLOWEST_BYTES_PER_MS);
+    const timeoutMs =
+      (route === routes.start ? START_TIMEOUT_MS : TIMEOUT_MS) +
+      Math.round(envelopeText.length / SLOWEST_BYTES_PER_MS);
     return http
       .send({
         method: route.method,

@@ -15,6 +15,8 @@ type Change = Partial<Pick<Revision, 'value' | 'updatedAt' | 'markedForReview'>>
 export class AnswerBook {
   readonly attempt: Attempt;
   readonly state: StoreApi<SittingState>;
+  /** The app has been away, so its clock and its answers may be out of date. */
+  mayBeStale = false;
   private readonly writes: WriteBuffer;
   private readonly timeSpentMs: Record<string, number>;
   private logs: LogEntry[];
@@ -88,6 +90,18 @@ export class AnswerBook {
       },
     );
     this.setAnswers(settled);
+  }
+
+  /** Takes over what the candidate has since answered on another device. */
+  adopt(revisions: Revision[]): void {
+    const { answers } = this.state.getState();
+    this.setAnswers(
+      revisions
+        .filter(
+          ({ questionId, updatedAt }) => updatedAt > (answers[questionId]?.revision.updatedAt ?? 0),
+        )
+        .map(revision => ({ revision, delivery: 'synced' })),
+    );
   }
 
   turnTo(questionId: string): void {

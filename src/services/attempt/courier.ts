@@ -4,6 +4,7 @@ import type { TimePort } from '../ports';
 import type { AnswerBook } from './answerBook';
 import { retryDelayMs } from './backoff';
 import { Deliveries } from './deliveries';
+import { unsentRevisions } from './selectors';
 import type { EngineDependencies } from './types';
 
 const SLOW_CALL_MS = 4000;
@@ -68,9 +69,12 @@ export class Courier {
     }
     const { state } = this.book;
     this.sending = true;
-    const cancelSlowWarning = this.time.after(SLOW_CALL_MS, () =>
-      state.setState({ offline: true }),
-    );
+    const cancelSlowWarning = this.time.after(SLOW_CALL_MS, () => {
+      // A slow log must not count: coming back online is logged in its turn.
+      if (state.getState().handIn || unsentRevisions(state.getState()).length > 0) {
+        state.setState({ offline: true });
+      }
+    });
     try {
       await this.book.flush();
       await deliver();

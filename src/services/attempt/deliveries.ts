@@ -28,7 +28,7 @@ export class Deliveries {
     if (handIn && batch.length === unsent.length) {
       return () => this.handIn(handIn, batch, logs);
     }
-    if (batch.length > 0) {
+    if (batch.length > 0 || this.book.mayBeStale) {
       return () => this.saveAnswers(batch).then(() => this.saveLogs(logs));
     }
     return logs.length > 0 ? () => this.saveLogs(logs) : undefined;
@@ -42,6 +42,10 @@ export class Deliveries {
       body: { deviceId, responses },
     });
     this.book.acknowledge(reply.receipts);
+    if (responses.length === 0) {
+      this.book.mayBeStale = false;
+      this.book.adopt(reply.fromElsewhere ?? []);
+    }
     if (reply.handedIn && !this.book.state.getState().handIn) {
       // Another phone or the admin has handed in. Doing so again only fetches the result.
       this.book.setHandIn({ auto: false, submittedAt: deadline });

@@ -94,6 +94,7 @@ export class Sitting {
         }
       }),
     ];
+    this.book.mayBeStale = this.state.getState().currentQuestionId !== '';
     this.tick();
     this.courier.start();
   }
@@ -190,6 +191,7 @@ export class Sitting {
   private onLifecycle(inFront: boolean): void {
     this.countTime();
     this.inFront = inFront;
+    this.book.mayBeStale ||= inFront;
     if (!inFront && this.isAnswering) {
       this.book.log('app_background');
     }

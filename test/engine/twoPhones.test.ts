@@ -1,0 +1,86 @@
+import { routes } from '../../core/contract';
+import { MINUTE_MS } from '../../core/rules/limits';
+import { section } from '../../dev/seed/questions';
+import { beginExam, exam, room } from './fixture';
+
+const { mcq, msq, short, long } = exam.questions;
+
+test('after a hand-in on one phone, a second phone’s queue is kept but leaves the result alone', async () => {
+  const { phone, sitting, user, attemptId } = await beginExam();
+  sitting().answer(mcq.id, mcq.answerKey);
+  await room.time.pass(1000);
+  phone.setConnected(false);
+  sitting().answer(msq.id, msq.answerKey);
+
+  const second = await (await room.phoneOf(user)).desk.start(attemptId);
+  expect(second.state.getState().answers[mcq.id].revision.value).toBe(mcq.answerKey);
+  second.submit();
+  await room.time.pass(1000);
+  phone.setConnected(true);
+  await room.time.pass(1000);
+
+  expect(second.state.getState().result).toMatchObject({ score: 4 });
+  expect(sitting().state.getState().result).toEqual(second.state.getState().result);
+  expect(await room.recordOf(attemptId)).toMatchObject({
+    score: 4,
+    flags: ['answers_after_hand_in', 'second_device'],
+  });
+});
+
+test('marking a question on a second phone does not erase the first phone’s unsent answer', async () => {
+  const { phone, sitting, user, attemptId } = await beginExam();
+  phone.setConnected(false);
+  await room.time.pass(MINUTE_MS);
+  sitting().answer(short.id, 'Hz');
+  await room.time.pass(MINUTE_MS);
+  (await (await room.phoneOf(user)).desk.start(attemptId)).setMarkedForReview(short.id, true);
+
+  phone.setConnected(true);
+  await room.time.pass(1000);
+
+  expect((await room.recordOf(attemptId)).answers).toEqual({ [short.id]: 'Hz' });
+});
+
+test('back on the first phone, the candidate finds what they wrote on the second', async () => {
+  const { phone, sitting, user, attemptId } = await beginExam();
+  sitting().answer(long.id, 'Intro.');
+  await room.time.pass(5000);
+  phone.kill();
+  (await (await room.phoneOf(user)).desk.start(attemptId)).answer(long.id, 'Intro. The rest.');
+  await room.time.pass(MINUTE_MS);
+
+  await phone.launch();
+  await room.time.pass(0);
+
+  expect(sitting().state.getState().answers[long.id].revision.value).toBe('Intro. The rest.');
+});
+
+test('a phone left running does not hand in ahead of the one in use', async () => {
+  const { sitting, user, attemptId } = await beginExam({ durationMin: 1 });
+  await room.time.pass(1000);
+  const inUse = await room.phoneOf(user);
+  const second = await inUse.desk.start(attemptId);
+  inUse.setConnected(false);
+  second.answer(short.id, 'Hz');
+  await room.time.pass(2 * MINUTE_MS);
+
+  inUse.setConnected(true);
+  await room.time.pass(20_000);
+
+  expect([second, sitting()].map(({ state }) => state.getState().result?.score)).toEqual([4, 4]);
+});
+
+test('once every section has closed, a second phone cannot start and so hand in unasked', async () => {
+  const { phone, user, attemptId } = await beginExam({
+    kind: 'sectional',
+    sections: [section('Units', [short], 1)],
+  });
+  phone.setConnected(false);
+  await room.time.pass(MINUTE_MS);
+  const second = await room.phoneOf(user);
+
+  const { tests } = await second.services.api.call(routes.assignedTests, {});
+
+  expect(tests[0].attempt.deadline).toBe(room.time.now());
+  await expect(second.desk.start(attemptId)).rejects.toMatchObject({ code: 'time_over' });
+});
