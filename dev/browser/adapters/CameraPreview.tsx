@@ -37,12 +37,18 @@ function PicturePreview({
   );
 }
 
+async function captureFrame(video: HTMLVideoElement): Promise<string> {
+  // A video that has only just loaded has no frame to read yet.
+  await new Promise(resolve => video.requestVideoFrameCallback(resolve));
+  return encodeJpeg(video);
+}
+
 function WebcamPreview({ ref, onStarted, onError }: CameraPreviewProps): ReactElement {
   const video = useRef<HTMLVideoElement>(null);
   const reportError = useEffectEvent(onError);
   useImperativeHandle(
     ref,
-    () => ({ capture: () => encodeJpeg(video.current as HTMLVideoElement) }),
+    () => ({ capture: () => captureFrame(video.current as HTMLVideoElement) }),
     [],
   );
 
