@@ -12,7 +12,7 @@ import { DEV_DATABASE_URL, createDatabaseIfMissing } from './databases';
 import { DEV_PRIVATE_KEY, DEV_ROOT_SECRET } from './devKeys';
 import { createSourceFaceMatcher } from './faceMatcher';
 import { openInbox } from './inbox';
-import { logins } from './logins';
+import { DEV_PROCTOR_CODE, logins } from './logins';
 import { seed } from './seed/seed';
 import { VITE_CONFIG_FILE, apiProxy } from './viteSetup';
 
@@ -41,12 +41,13 @@ async function main(): Promise<void> {
   const vite = await createServer({
     configFile: VITE_CONFIG_FILE,
     server: { port: 5173, strictPort: true, proxy: apiProxy(apiUrl) },
-    plugins: [serveJson('/dev/logins', logins), serveJson('/dev/mail', inbox.received)],
+    plugins: [serveJson('/dev/mail', inbox.received)],
   });
   await vite.listen();
 
   console.log(`\nQuillseal is at ${vite.resolvedUrls?.local[0]} and its API at ${apiUrl}\n`);
   console.table(logins, ['role', 'email', 'password']);
+  console.log(`The sample tests’ proctor code is ${DEV_PROCTOR_CODE}.`);
 }
 
 function serveJson(path: string, value: unknown): Plugin {

@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { useDevList } from './useDevList';
+import { DEV_PROCTOR_CODE, logins } from '../../logins';
 
 export function Logins(): ReactElement {
-  const logins = useDevList<{ role: string; email: string; password: string }>('/dev/logins');
   return (
     <section>
       <h2>Test logins</h2>
@@ -13,6 +12,10 @@ export function Logins(): ReactElement {
           <code>{password}</code>
         </div>
       ))}
+      <div className="row">
+        <span className="chip">proctor code</span>
+        <code>{DEV_PROCTOR_CODE}</code>
+      </div>
     </section>
   );
 }

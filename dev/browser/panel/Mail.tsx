@@ -1,14 +1,17 @@
+import { useQuery } from '@tanstack/react-query';
+import axios from 'axios';
 import dayjs from 'dayjs';
 import type { ReactElement } from 'react';
-import { useDevList } from './useDevList';
+import type { Inbox } from '../../inbox';
 
 const POLL_MS = 2000;
 
 export function Mail(): ReactElement {
-  const mail = useDevList<{ to: string; subject: string; text: string; at: number }>(
-    '/dev/mail',
-    POLL_MS,
-  );
+  const { data: mail = [] } = useQuery({
+    queryKey: ['mail'],
+    queryFn: async () => (await axios.get<Inbox['received']>('/dev/mail')).data,
+    refetchInterval: POLL_MS,
+  });
   const messages = mail.map(({ to, subject, text, at }, index) => (
     <details key={index} open={index === mail.length - 1}>
       <summary>{subject}</summary>

@@ -1,14 +1,10 @@
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import Settings from 'lucide-react-native/icons/settings';
-import { useTransition, type ReactElement } from 'react';
+import { type ReactElement } from 'react';
 import { GroupLabel } from '../../components/atoms/GroupLabel';
-import { IconButton } from '../../components/atoms/IconButton';
 import { EmptyState } from '../../components/molecules/EmptyState';
-import { Fetched, OutOfDateStrip } from '../../components/organisms/Fetched';
-import { HomeHeader } from '../../components/organisms/HomeHeader';
-import { Screen } from '../../components/templates/Screen';
+import { Fetched } from '../../components/organisms/Fetched';
+import { HomeScreen } from '../../components/templates/HomeScreen';
 import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/stack';
 import { CompletedCard } from './components/CompletedCard';
 import { ConfirmAddressCard } from './components/ConfirmAddressCard';
 import { OpenCard } from './components/OpenCard';
@@ -16,31 +12,12 @@ import { SittingCard } from './components/SittingCard';
 import { UpcomingCard } from './components/UpcomingCard';
 import { useMyTests } from './useMyTests';
 
-export function MyTestsScreen({ navigation }: ScreenProps<'MyTests'>): ReactElement {
+export function MyTestsScreen(): ReactElement {
   const { emailConfirmed } = useUser();
   const { query, sittings, open, upcoming, completed } = useMyTests();
-  const [refreshing, refresh] = useTransition();
   const openCount = sittings.length + open.length;
   return (
-    <Screen
-      header={
-        <HomeHeader title="My Tests">
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            filled
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </HomeHeader>
-      }
-      banner={<OutOfDateStrip query={query} />}
-      refreshing={refreshing}
-      onRefresh={() =>
-        refresh(async () => {
-          await query.refetch();
-        })
-      }
-    >
+    <HomeScreen title="My Tests" query={query}>
       {!emailConfirmed && <ConfirmAddressCard />}
 
       {openCount > 0 && <GroupLabel>Open now</GroupLabel>}
@@ -72,6 +49,6 @@ export function MyTestsScreen({ navigation }: ScreenProps<'MyTests'>): ReactElem
           )
         }
       </Fetched>
-    </Screen>
+    </HomeScreen>
   );
 }

@@ -1,44 +1,20 @@
 import Mail from 'lucide-react-native/icons/mail';
-import Settings from 'lucide-react-native/icons/settings';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
-import { useTransition } from 'react';
 import type { ReactElement } from 'react';
 import { routes } from '../../../core/contract';
-import { IconButton } from '../../components/atoms/IconButton';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Notice } from '../../components/molecules/Notice';
-import { Fetched, OutOfDateStrip } from '../../components/organisms/Fetched';
-import { HomeHeader } from '../../components/organisms/HomeHeader';
-import { Screen } from '../../components/templates/Screen';
+import { Fetched } from '../../components/organisms/Fetched';
+import { HomeScreen } from '../../components/templates/HomeScreen';
 import { useApiQuery } from '../../hooks/useApi';
 import { useUser } from '../../hooks/useUser';
-import type { ScreenProps } from '../../navigation/stack';
 import { ProctoredTestCard } from './components/ProctoredTestCard';
 
-export function ProctoredTestsScreen({ navigation }: ScreenProps<'ProctoredTests'>): ReactElement {
+export function ProctoredTestsScreen(): ReactElement {
   const { email } = useUser();
   const query = useApiQuery(routes.proctoredTests, {});
-  const [refreshing, refresh] = useTransition();
   return (
-    <Screen
-      header={
-        <HomeHeader title="Proctored Tests">
-          <IconButton
-            icon={Settings}
-            label="Settings"
-            filled
-            onPress={() => navigation.navigate('Settings')}
-          />
-        </HomeHeader>
-      }
-      banner={<OutOfDateStrip query={query} />}
-      onRefresh={() =>
-        refresh(async () => {
-          await query.refetch();
-        })
-      }
-      refreshing={refreshing}
-    >
+    <HomeScreen title="Proctored Tests" query={query}>
       <Fetched query={query} what="the proctored tests">
         {({ tests }) =>
           tests.length === 0 ? (
@@ -60,6 +36,6 @@ export function ProctoredTestsScreen({ navigation }: ScreenProps<'ProctoredTests
           )
         }
       </Fetched>
-    </Screen>
+    </HomeScreen>
   );
 }
