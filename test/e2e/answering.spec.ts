@@ -43,9 +43,9 @@ test('a whole exam can be sat by keyboard alone', { tag: '@a11y' }, async ({ pag
   await press(
     'Next',
     'Dispersion',
-    'A rainbow: empty',
+    'A rainbow: Drop here',
     'Refraction',
-    'A bent straw: empty',
+    'A bent straw: Drop here',
     'Next',
   );
   await tabTo(page.getByRole('textbox'), 'Scattering.');
@@ -65,8 +65,8 @@ test('tokens can be dragged in, swapped and taken out, by finger and by mouse', 
   const dragOnto = async (name: string, destination: Locator) =>
     (await touchAndHold(page, button(page, name))).dropOn(destination);
 
-  await dragOnto('Refraction', button(page, 'A rainbow: empty'));
-  await button(page, 'Dispersion').dragTo(button(page, 'A bent straw: empty'), {
+  await dragOnto('Refraction', button(page, 'A rainbow: Drop here'));
+  await button(page, 'Dispersion').dragTo(button(page, 'A bent straw: Drop here'), {
     steps: 5,
     force: true,
   });
@@ -77,7 +77,7 @@ test('tokens can be dragged in, swapped and taken out, by finger and by mouse', 
   await dragOnto('A bent straw: Refraction', page.getByRole('group', { name: 'Tokens' }));
 
   await expect(button(page, 'A rainbow: Dispersion')).toBeVisible();
-  await expect(button(page, 'A bent straw: empty')).toBeVisible();
+  await expect(button(page, 'A bent straw: Drop here')).toBeVisible();
 });
 
 test('a token held at the edge scrolls to a slot that was out of view', async ({ page, world }) => {
@@ -87,10 +87,10 @@ test('a token held at the edge scrolls to a slot that was out of view', async ({
   await sitNewTest(page, world, { sections: [section('Squares', [drag('Match them.', squares)])] });
 
   const finger = await touchAndHold(page, button(page, '4'));
-  await expect(button(page, '2 squared: empty')).not.toBeInViewport();
+  await expect(button(page, '2 squared: Drop here')).not.toBeInViewport();
   await finger.moveTo(page.getByRole('timer'));
   await expect(page.getByRole('heading', { name: 'Question 1' })).toBeInViewport({ ratio: 1 });
-  await finger.dropOn(button(page, '2 squared: empty'));
+  await finger.dropOn(button(page, '2 squared: Drop here'));
 
   await expect(button(page, '2 squared: 4')).toBeVisible();
 });

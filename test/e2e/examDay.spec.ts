@@ -41,7 +41,12 @@ async function sit(
     await field(page, `Blank ${index + 1}`).fill(text);
   }
   await next();
-  for (const name of [answers.rainbow, 'A rainbow: empty', 'Refraction', 'A bent straw: empty']) {
+  for (const name of [
+    answers.rainbow,
+    'A rainbow: Drop here',
+    'Refraction',
+    'A bent straw: Drop here',
+  ]) {
     await button(page, name).click();
   }
   for (const essay of answers.essays) {

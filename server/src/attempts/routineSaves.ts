@@ -3,6 +3,8 @@ import type { Pool } from 'pg';
 import { DELIVERY_COLUMNS, STORE_DELIVERIES, toJson } from './responses';
 import type { Delivered } from './responses';
 
+const GATHER_MS = 10;
+
 interface RoutineSave extends Delivered {
   sessionId: string;
 }
@@ -16,7 +18,8 @@ const STORE_IF_RUNNING = `
       with ordinality as save,
     lateral (
       select from attempts
-      where id = "attemptId" and state = 'in_progress'
+      -- Asking for the state would tempt the planner to scan the index of all running attempts.
+      where id = "attemptId" and submitted_at is null
         and exists (select from sessions where id = "sessionId")
       for no key update skip locked
     ) as running
@@ -26,14 +29,14 @@ const STORE_IF_RUNNING = `
   ), stored as (${STORE_DELIVERIES})
   select ordinality - 1 as place from delivery`;
 
-/** Saves that arrive in the same turn of the event loop share one statement and one commit. */
+/** Saves that arrive together share one statement and one commit. */
 export class RoutineSaves {
   private readonly batches = new DataLoader(
     (saves: readonly RoutineSave[]) => this.storeBatch(saves),
     {
       cache: false,
       maxBatchSize: 100,
-      batchScheduleFn: setImmediate,
+      batchScheduleFn: store => setTimeout(store, GATHER_MS),
     },
   );
 

@@ -31,7 +31,7 @@ const COUNT_COLUMNS = [
   sql<number>`(select count(started_at) from attempts where test_id = tests.id)`.as('startedCount'),
 ] as const;
 
-const noSuchTest = (): ApiError => new ApiError('not_found', 'This test has been deleted.');
+export const noSuchTest = (): ApiError => new ApiError('not_found', 'This test has been deleted.');
 
 export async function listTests(context: SignedInContext): Promise<ListedTest[]> {
   const rows = await ownTests(context)

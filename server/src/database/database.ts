@@ -8,6 +8,7 @@ import type { OversightTables } from '../oversight/tables';
 import type { ProctoringTables } from '../proctoring/tables';
 import type { ResultTables } from '../results/tables';
 import type { TransportTables } from '../transport/tables';
+import { preparingStatements } from './preparing';
 
 export interface Tables
   extends
@@ -46,7 +47,7 @@ export function createPool(url: string, logger: Logger, size: number = 10): Pool
 
 export function createDatabase(pool: Pool): Database {
   return new Kysely<Tables>({
-    dialect: new PostgresDialect({ pool }),
+    dialect: new PostgresDialect({ pool: preparingStatements(pool) }),
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
 }

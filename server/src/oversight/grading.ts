@@ -8,7 +8,8 @@ import { lockAttempt } from '../attempts/attempts';
 import { scoreAttempt } from '../results/scoring';
 import type { Context } from '../services';
 import type { Call, SignedInContext } from '../transport/handler';
-import { noSuchTest, userName } from './queries';
+import { noSuchTest } from '../authoring/reading';
+import { userName } from './queries';
 
 type NumberedQuestion = Omit<GradingProgress, keyof Counts>;
 type Counts = Pick<GradingProgress, 'answerCount' | 'gradedCount'>;

@@ -1,8 +1,8 @@
 import { sql } from 'kysely';
-import { ApiError } from '../../../core/contract';
 import type { SectionOutline, TestTotals } from '../../../core/contract';
 import { totalsOf } from '../../../core/rules/outline';
 import { testStateAt } from '../../../core/rules/schedule';
+import { noSuchTest } from '../authoring/reading';
 import type { SignedInContext } from '../transport/handler';
 
 export interface OverseenTest extends TestTotals {
@@ -16,8 +16,6 @@ export const userName = sql<string>`coalesce(nullif(users.display_name, ''), use
 
 /** An index holds the users in this order. */
 export const byName = sql`lower(${userName}), users.id`;
-
-export const noSuchTest = (): ApiError => new ApiError('not_found', 'This test has been deleted.');
 
 export async function findOverseenTest(
   { db, caller, now }: SignedInContext,

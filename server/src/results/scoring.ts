@@ -1,4 +1,4 @@
-import { gradeAttempt } from '../../../core/grading';
+import { gradeAttempt, isGradedByStaff } from '../../../core/grading';
 import type { GradedAttempt } from '../../../core/grading';
 import { countedAnswers } from '../../../core/rules/revisions';
 import type { CountingPolicy } from '../../../core/rules/revisions';
@@ -51,13 +51,17 @@ async function gradeStored(
   for (const { questionId, timeSpentSec: seconds } of revisions) {
     longestSec[questionId] = Math.max(longestSec[questionId] ?? 0, seconds);
   }
-  return gradeAttempt(await papers.ofStartedTest(db, testId), {
+  const paper = await papers.ofStartedTest(db, testId);
+  const hasEssays = paper.sections.some(({ questions }) => questions.some(isGradedByStaff));
+  return gradeAttempt(paper, {
     answers: countedAnswers(revisions, policy),
-    grades: await db
-      .selectFrom('grades')
-      .select(['questionId', 'revisionId', 'marks'])
-      .where('attemptId', '=', id)
-      .execute(),
+    grades: hasEssays
+      ? await db
+          .selectFrom('grades')
+          .select(['questionId', 'revisionId', 'marks'])
+          .where('attemptId', '=', id)
+          .execute()
+      : [],
     timeSpentSec: longestSec,
   });
 }

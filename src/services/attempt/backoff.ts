@@ -1,5 +1,5 @@
 const FIRST_RETRY_MS = 1000;
-const LONGEST_RETRY_MS = 15_000;
+const LONGEST_RETRY_MS = 8000;
 
 /** Jittered, so that a hall that lost the network together does not come back together. */
 export function retryDelayMs(failures: number, jitter: number): number {

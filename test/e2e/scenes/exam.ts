@@ -25,7 +25,7 @@ export const examTours: Tours = {
     await page.context().setOffline(true);
     await goToQuestion(page, 5);
     await button(page, 'Dispersion').click();
-    await button(page, 'Colours from a prism: empty').click();
+    await button(page, 'Colours from a prism: Drop here').click();
     await button(page, 'Refraction').click();
     await scene('Exam drag offline');
 

@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { Touchable } from '../../atoms/Touchable';
-import { TokenFace, type TokenFaceProps } from './TokenFace';
+import { EMPTY_SLOT, TokenFace, type TokenFaceProps } from './TokenFace';
 import type { DragBoard, Finger } from './useDragBoard';
 
 interface TokenProps extends Pick<TokenFaceProps, 'selected' | 'inviting'> {
@@ -49,7 +49,7 @@ export function Token({
     },
   });
 
-  const name = [slotLabel, token?.text ?? 'empty'].filter(Boolean).join(': ');
+  const name = [slotLabel, token?.text ?? EMPTY_SLOT].filter(Boolean).join(': ');
   return (
     <GestureDetector gesture={pan}>
       <View ref={frame} collapsable={false} style={styles.frame}>

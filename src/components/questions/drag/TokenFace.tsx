@@ -5,6 +5,8 @@ import { Icon } from '../../atoms/Icon';
 import { Row } from '../../atoms/Row';
 import { Text } from '../../atoms/Text';
 
+export const EMPTY_SLOT = 'Drop here';
+
 export interface TokenFaceProps {
   /** None for an empty slot. */
   text?: string;
@@ -33,7 +35,7 @@ export function TokenFace({ text, placed, selected, inviting }: TokenFaceProps):
         color={empty ? 'muted' : ink}
         style={styles.text}
       >
-        {text ?? 'Drop here'}
+        {text ?? EMPTY_SLOT}
       </Text>
     </Row>
   );
