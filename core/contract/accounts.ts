@@ -23,7 +23,7 @@ export const userSchema = z.object({
 });
 export type User = z.infer<typeof userSchema>;
 
-export const sessionSchema = z.object({
+const sessionSchema = z.object({
   accessToken: z.string(),
   refreshToken: z.string(),
   sessionSecret: z.string(),

@@ -49,7 +49,6 @@ const deviceEventSchema = z.enum([
   'reconnect',
   'submit',
 ]);
-export type DeviceEvent = z.infer<typeof deviceEventSchema>;
 
 /** Verdicts are logged by the server alone. */
 export const sessionEventSchema = z.enum([

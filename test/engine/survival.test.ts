@@ -92,7 +92,7 @@ test('racing Starts on servers whose clocks differ agree on one deadline', async
 test('five submits racing the auto-submit and the server’s job give one result', async () => {
   const { phone, sitting, user, attemptId } = await beginExam();
   sitting().answer(mcq.id, mcq.answerKey);
-  await room.time.pass(0);
+  await room.time.pass(1000);
   phone.setConnected(false);
   await room.time.pass(33 * MINUTE_MS);
   const clients = await Promise.all([1, 2, 3, 4, 5].map(() => room.world.clientFor(user)));
@@ -159,7 +159,7 @@ test('a slow acknowledgement of an old revision does not stand for a newer one',
   expect(sitting().state.getState().offline).toBe(true);
 
   sitting().answer(mcq.id, mcq.answerKey);
-  await room.time.pass(1000);
+  await room.time.pass(2000);
   expect(sitting().state.getState().answers[mcq.id].delivery).toBe('unsent');
 
   await room.time.pass(6000);

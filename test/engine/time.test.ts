@@ -60,9 +60,9 @@ test('an exam cut short by a clock set forward resumes on reconnecting', async (
   phone.setConnected(true);
   await room.time.pass(MINUTE_MS);
   sitting().answer(mcq.id, mcq.answerKey);
-  await room.time.pass(0);
+  await room.time.pass(1000);
 
-  expect(timeLeft()).toBe(19 * MINUTE_MS);
+  expect(timeLeft()).toBe(19 * MINUTE_MS - 1000);
   expect(phone.held).toEqual({ wakeLock: true, foregroundService: true });
   expect(await room.recordOf(attemptId)).toMatchObject({
     state: 'in_progress',

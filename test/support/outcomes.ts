@@ -1,5 +1,5 @@
 /** How many calls ended each way: `ok`, or a refusal's code. */
-export async function tally(calls: Promise<unknown>[]) {
+async function tally(calls: Promise<unknown>[]) {
   const counts: Record<string, number> = {};
   for (const outcome of await Promise.allSettled(calls)) {
     const name = outcome.status === 'fulfilled' ? 'ok' : outcome.reason.code;

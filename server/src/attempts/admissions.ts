@@ -10,10 +10,6 @@ export interface Admission extends AttemptTimes {
   testId: string;
 }
 
-export function notAdmitted(): ApiError {
-  return new ApiError('checks_required', 'Start the test on this device first.');
-}
-
 /** Which devices have been through Start. That never changes, so saves need not ask again. */
 export class Admissions {
   private readonly known = new LRUCache<string, Admission>({ max: 50_000 });
@@ -36,7 +32,7 @@ export class Admissions {
     const attempt = await findAttempt(context, attemptId);
     const admission = { testId: attempt.testId, ...timesOf(attempt) };
     if (!(await deviceStanding(context, attempt, deviceId)).admitted) {
-      throw notAdmitted();
+      throw new ApiError('checks_required', 'Start the test on this device first.');
     }
     this.remember(context, attemptId, deviceId, admission);
     return admission;

@@ -1,20 +1,11 @@
-import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import type { Question } from '../../../core/contract';
-import { BLANK_PATTERN } from '../../../core/rules/answers';
-import { penaltyOf } from '../../../core/rules/outline';
-import { counted, formatNumber } from '../../../core/text/words';
 import { pageContent } from '../../theme';
-import { Chip } from '../atoms/Chip';
-import { Row } from '../atoms/Row';
-import { Text } from '../atoms/Text';
-import { Notice } from '../molecules/Notice';
 import { ChoiceInput } from './ChoiceInput';
 import { ClearButton } from './ClearButton';
 import { DragInput } from './drag/DragInput';
 import type { InputProps } from './inputProps';
-import { instructionFor } from './instructions';
+import { Prompt } from './Prompt';
 import { BlanksInput, WrittenInput } from './TypedInputs';
 import { useScroller, type Scroller } from './useScroller';
 
@@ -22,7 +13,6 @@ import { useScroller, type Scroller } from './useScroller';
 export function QuestionView({ number, ...input }: InputProps & { number: number }): ReactElement {
   const { question, readOnly } = input;
   const scroller = useScroller(question.id);
-  const penalty = penaltyOf(question);
   return (
     <View ref={scroller.viewport} collapsable={false} style={styles.viewport}>
       <ScrollView
@@ -31,21 +21,7 @@ export function QuestionView({ number, ...input }: InputProps & { number: number
         contentContainerStyle={pageContent}
         {...scroller.scrollViewProps}
       >
-        <Row wraps spread>
-          <Text heading variant="cardTitle">
-            Question {number}
-          </Text>
-          <Row wraps>
-            <Chip tone="success" label={`+${counted(question.marks, 'mark')}`} />
-            {penalty > 0 && <Chip tone="danger" label={`${formatNumber(-penalty)} if wrong`} />}
-          </Row>
-        </Row>
-        <Text variant="question">{promptOf(question)}</Text>
-        {readOnly ? (
-          <Notice tone="neutral" icon={Lock} message="This answer can no longer be changed" />
-        ) : (
-          <Notice message={instructionFor(question)} />
-        )}
+        <Prompt question={question} number={number} readOnly={readOnly} />
         <AnswerInput scroller={scroller} {...input} />
         {!readOnly && <ClearButton key={question.id} {...input} />}
       </ScrollView>
@@ -71,12 +47,6 @@ function AnswerInput({
     case 'drag':
       return <DragInput key={question.id} question={question} scroller={scroller} {...input} />;
   }
-}
-
-/** Numbers the blanks, to match their fields. */
-function promptOf({ type, prompt }: Question): string {
-  let blank = 0;
-  return type === 'fill' ? prompt.replace(BLANK_PATTERN, () => `___(${++blank})___`) : prompt;
 }
 
 const styles = StyleSheet.create({ viewport: { flex: 1 } });

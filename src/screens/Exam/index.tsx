@@ -18,7 +18,6 @@ function Exam({ sitting }: SittingProps): ReactElement {
   const stack = useStack();
   const notify = useNotify();
   const stage = useStore(sitting.state, stageOf);
-  const current = sitting.find(useStore(sitting.state, state => state.currentQuestionId));
 
   usePreventRemove(stage === 'answering', () =>
     notify('Your test is still running. Submit it to leave.', 'info'),
@@ -29,9 +28,5 @@ function Exam({ sitting }: SittingProps): ReactElement {
     }
   }, [stage, stack, sitting]);
 
-  return stage === 'answering' && current ? (
-    <Answering sitting={sitting} current={current} />
-  ) : (
-    <HandingIn sitting={sitting} />
-  );
+  return stage === 'answering' ? <Answering sitting={sitting} /> : <HandingIn sitting={sitting} />;
 }

@@ -8,8 +8,8 @@ export interface SittingProps {
   sitting: Sitting;
 }
 
-export interface QuestionProps extends SittingProps {
-  current: PlacedQuestion;
+export function useCurrentQuestion(sitting: Sitting): PlacedQuestion {
+  return useStore(sitting.state, () => sitting.current);
 }
 
 export function useProgress(

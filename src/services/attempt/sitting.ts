@@ -9,6 +9,8 @@ import { Courier, GATHER_MS } from './courier';
 import type { EngineDependencies, SittingState } from './types';
 
 const TICK_MS = 1000;
+/** Sealing an envelope should not hold up the frame that shows the tap. */
+const PAINT_FIRST_MS = 100;
 
 /** One candidate sitting one test on this device. Nothing here waits for the network. */
 export class Sitting {
@@ -36,6 +38,14 @@ export class Sitting {
     this.courier = new Courier(dependencies, book);
   }
 
+  get current(): PlacedQuestion {
+    const current = this.find(this.state.getState().currentQuestionId) ?? this.questions[0];
+    if (!current) {
+      throw new Error('A published paper has at least one question');
+    }
+    return current;
+  }
+
   find(questionId: string): PlacedQuestion | undefined {
     return this.schedule.questions.get(questionId);
   }
@@ -47,7 +57,7 @@ export class Sitting {
       const updatedAt = Math.min(this.dependencies.clock.now(), placed.span.closesAt);
       this.book.revise(questionId, { value, updatedAt });
       const isTyped = 'maxChars' in placed.question || 'blanks' in placed.question;
-      this.courier.sendWithin(isTyped ? GATHER_MS : 0);
+      this.courier.sendWithin(isTyped ? GATHER_MS : PAINT_FIRST_MS);
     }
   }
 
@@ -158,9 +168,8 @@ export class Sitting {
   }
 
   private moveToOpenSection(): void {
-    const currentNumber = this.find(this.state.getState().currentQuestionId)?.number ?? 0;
     const open = this.questions.filter(({ question }) => this.phaseOf(question.id) === 'open');
-    const target = open.find(({ number }) => number >= currentNumber) ?? open[0];
+    const target = open.find(({ number }) => number >= this.current.number) ?? open[0];
     if (target) {
       this.goTo(target.question.id);
     }

@@ -53,7 +53,7 @@ export async function createTest(page: Page, details: Details) {
   }
 }
 
-export async function chooseType(page: Page, type: QuestionType) {
+async function chooseType(page: Page, type: QuestionType) {
   await button(page, /^Question type: /).click();
   await page.getByRole('radio', { name: QUESTION_TYPES[type].name }).click();
   await expect(page.getByRole('dialog')).toBeHidden();

@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 export const SCHEMES = ['light', 'dark'] as const;
 
 /** Waits for the next paint, and for any sheet or dialog to finish arriving. */
-export async function settled(page: Page) {
+async function settled(page: Page) {
   await page.evaluate(async () => {
     await new Promise(resolve => requestAnimationFrame(() => requestAnimationFrame(resolve)));
     const ending = document

@@ -3,7 +3,7 @@ import { useStore } from 'zustand';
 import { CrashBoundary } from '../../../components/organisms/CrashBoundary';
 import { QuestionView } from '../../../components/questions/QuestionView';
 import { Screen } from '../../../components/templates/Screen';
-import type { QuestionProps } from '../useSitting';
+import { useCurrentQuestion, type SittingProps } from '../useSitting';
 import { useSectionNotices } from '../useSectionNotices';
 import { ExamHeader, type Panel } from './ExamHeader';
 import { Palette } from './Palette';
@@ -12,53 +12,46 @@ import { SubmitDialog } from './SubmitConfirmation';
 import { SectionTimer } from './Timers';
 import { Warnings } from './Warnings';
 
-export function Answering({ sitting, current }: QuestionProps): ReactElement {
+/** Each part subscribes to what it shows, so an answer or a turn of the page redraws only that. */
+export function Answering({ sitting }: SittingProps): ReactElement {
   const [panel, setPanel] = useState<Panel>();
   const closePanel = (): void => setPanel(undefined);
   useSectionNotices(sitting);
   return (
     <Screen
       scroll={false}
-      header={<ExamHeader sitting={sitting} sectionId={current.section.id} onOpen={setPanel} />}
+      header={<ExamHeader sitting={sitting} onOpen={setPanel} />}
       banner={
         <>
           <Warnings sitting={sitting} />
-          {current.span.timed && <SectionTimer closesAt={current.span.closesAt} />}
+          <SectionTimer sitting={sitting} />
         </>
       }
-      footer={
-        <QuestionControls
-          sitting={sitting}
-          current={current}
-          onFinish={() => setPanel('palette')}
-        />
-      }
+      footer={<QuestionControls sitting={sitting} onFinish={() => setPanel('palette')} />}
     >
-      <CrashBoundary resetKey={current.question.id}>
-        <CurrentQuestion sitting={sitting} current={current} />
-      </CrashBoundary>
-      {panel === 'palette' && <Palette sitting={sitting} current={current} onClose={closePanel} />}
+      <CurrentQuestion sitting={sitting} />
+      {panel === 'palette' && <Palette sitting={sitting} onClose={closePanel} />}
       {panel === 'submit' && <SubmitDialog sitting={sitting} onCancel={closePanel} />}
     </Screen>
   );
 }
 
-function CurrentQuestion({
-  sitting,
-  current: { question, number, section },
-}: QuestionProps): ReactElement {
+function CurrentQuestion({ sitting }: SittingProps): ReactElement {
+  const { question, number, section } = useCurrentQuestion(sitting);
   const value = useStore(
     sitting.state,
     state => state.answers[question.id]?.revision.value ?? null,
   );
   const isOpen = useStore(sitting.state, state => state.sectionPhases[section.id] === 'open');
   return (
-    <QuestionView
-      question={question}
-      number={number}
-      value={value}
-      readOnly={!isOpen}
-      onChange={changed => sitting.answer(question.id, changed)}
-    />
+    <CrashBoundary resetKey={question.id}>
+      <QuestionView
+        question={question}
+        number={number}
+        value={value}
+        readOnly={!isOpen}
+        onChange={changed => sitting.answer(question.id, changed)}
+      />
+    </CrashBoundary>
   );
 }

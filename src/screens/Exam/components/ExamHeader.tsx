@@ -1,6 +1,6 @@
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Lock from 'lucide-react-native/icons/lock';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
@@ -20,40 +20,36 @@ import { TestTimer } from './Timers';
 
 export type Panel = 'palette' | 'submit';
 
-interface SectionProps extends SittingProps {
-  sectionId: string;
+export function ExamHeader({
+  sitting,
+  onOpen,
+}: SittingProps & { onOpen(panel: Panel): void }): ReactElement {
+  // On a small phone the keyboard leaves no room for more than the timer.
+  const typing = useKeyboardShown();
+  return (
+    <HeaderBar>
+      <Row>
+        <Row wraps style={styles.fill}>
+          <TestTimer sitting={sitting} />
+          <SaveIndicator sitting={sitting} />
+        </Row>
+        {sitting.paper.cameraRequired && <SelfView sitting={sitting} />}
+        <Button
+          label="Submit"
+          variant="outlined"
+          capsule
+          compact
+          onPress={() => onOpen('submit')}
+        />
+      </Row>
+      {!typing && sitting.paper.sections.length > 1 && <SectionTabs sitting={sitting} />}
+      {!typing && <Progress sitting={sitting} onPress={() => onOpen('palette')} />}
+    </HeaderBar>
+  );
 }
 
-export const ExamHeader = memo(
-  ({ sitting, sectionId, onOpen }: SectionProps & { onOpen(panel: Panel): void }) => {
-    // On a small phone the keyboard leaves no room for more than the timer.
-    const typing = useKeyboardShown();
-    return (
-      <HeaderBar>
-        <Row>
-          <Row wraps style={styles.fill}>
-            <TestTimer sitting={sitting} />
-            <SaveIndicator sitting={sitting} />
-          </Row>
-          {sitting.paper.cameraRequired && <SelfView sitting={sitting} />}
-          <Button
-            label="Submit"
-            variant="outlined"
-            capsule
-            compact
-            onPress={() => onOpen('submit')}
-          />
-        </Row>
-        {!typing && sitting.paper.sections.length > 1 && (
-          <SectionTabs sitting={sitting} sectionId={sectionId} />
-        )}
-        {!typing && <Progress sitting={sitting} onPress={() => onOpen('palette')} />}
-      </HeaderBar>
-    );
-  },
-);
-
-function SectionTabs({ sitting, sectionId }: SectionProps): ReactElement {
+function SectionTabs({ sitting }: SittingProps): ReactElement {
+  const sectionId = useStore(sitting.state, () => sitting.current.section.id);
   const phases = useStore(sitting.state, state => state.sectionPhases);
   return (
     <Segments

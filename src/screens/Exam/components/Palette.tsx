@@ -4,7 +4,7 @@ import { Text } from '../../../components/atoms/Text';
 import { Sheet } from '../../../components/organisms/Sheet';
 import { spacing } from '../../../theme';
 import { GRID_MARGIN, layOutPalette } from '../paletteLayout';
-import type { QuestionProps } from '../useSitting';
+import { useCurrentQuestion, type SittingProps } from '../useSitting';
 import { PaletteCell } from './PaletteCell';
 import { SubmitFooter } from './SubmitConfirmation';
 import { Tally } from './Tally';
@@ -13,11 +13,8 @@ import { Tally } from './Tally';
 const LEAD_ROWS = 3;
 const ROWS_IN_VIEW = 7;
 
-export function Palette({
-  sitting,
-  current,
-  onClose,
-}: QuestionProps & { onClose(): void }): ReactElement {
+export function Palette({ sitting, onClose }: SittingProps & { onClose(): void }): ReactElement {
+  const current = useCurrentQuestion(sitting);
   const { width, fontScale } = useWindowDimensions();
   const { rows, cellSize } = useMemo(
     () => layOutPalette(sitting.questions, width, fontScale),

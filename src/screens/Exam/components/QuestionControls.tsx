@@ -9,13 +9,13 @@ import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { radii, spacing, themedStyles, touchTarget } from '../../../theme';
-import type { QuestionProps } from '../useSitting';
+import { useCurrentQuestion, type SittingProps } from '../useSitting';
 
 export function QuestionControls({
   sitting,
-  current,
   onFinish,
-}: QuestionProps & { onFinish(): void }): ReactElement {
+}: SittingProps & { onFinish(): void }): ReactElement {
+  const current = useCurrentQuestion(sitting);
   const styles = useStyles();
   const { id } = current.question;
   const phases = useStore(sitting.state, state => state.sectionPhases);

@@ -1,6 +1,7 @@
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Timer from 'lucide-react-native/icons/timer';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { MINUTE_MS } from '../../../../core/rules/limits';
 import { formatCountdown } from '../../../../core/text/time';
 import { Icon } from '../../../components/atoms/Icon';
@@ -30,24 +31,27 @@ export function TestTimer({ sitting: { schedule } }: SittingProps): ReactElement
   );
 }
 
-export function SectionTimer({ closesAt }: { closesAt: number }): ReactElement {
+export function SectionTimer({ sitting }: SittingProps): ReactNode {
+  const { timed, closesAt } = useStore(sitting.state, () => sitting.current.span);
   const styles = useStyles();
   const closed = useServerTime(now => now >= closesAt);
   const nearlyOver = useServerTime(now => closesAt - now <= MINUTE_MS / 2);
   const color = nearlyOver ? 'warning' : 'info';
   return (
-    <Row style={[styles.strip, nearlyOver && styles.warning]}>
-      <Icon icon={Hourglass} size={14} color={color} />
-      <Text variant="captionStrong" color={color} tabular>
-        {closed ? (
-          'This section has closed'
-        ) : (
-          <>
-            This section closes in <TimeLeft until={closesAt} />
-          </>
-        )}
-      </Text>
-    </Row>
+    timed && (
+      <Row style={[styles.strip, nearlyOver && styles.warning]}>
+        <Icon icon={Hourglass} size={14} color={color} />
+        <Text variant="captionStrong" color={color} tabular>
+          {closed ? (
+            'This section has closed'
+          ) : (
+            <>
+              This section closes in <TimeLeft until={closesAt} />
+            </>
+          )}
+        </Text>
+      </Row>
+    )
   );
 }
 
