@@ -49,6 +49,7 @@ export type CandidateStatus = Candidate['status'];
 
 const testTotalsSchema = z.object({
   title: z.string(),
+  closed: z.boolean(),
   questionCount: z.int(),
   totalMarks: z.number(),
 });

@@ -23,7 +23,7 @@ export interface NewTest extends Partial<TestSettings> {
 
 let devPasswordHash: Promise<string> | undefined;
 
-async function ensureInstitution({ db }: Context): Promise<string> {
+export async function ensureInstitution({ db }: Context): Promise<string> {
   await db
     .insertInto('institutions')
     .values({ name: 'Ridgeway College' })

@@ -1,7 +1,8 @@
+import { mailProctorCode } from '../../server/src/authoring/issueCode';
 import type { Context } from '../../server/src/services';
 import { logins } from '../logins';
 import { seedFinishedClass } from './finishedClass';
-import { insertAssignment, insertTest, insertUser } from './records';
+import { ensureInstitution, insertAssignment, insertTest, insertUser } from './records';
 import { aptitudeSprint, calculusQuiz, organicChemistry, physicsMidterm } from './sampleTests';
 import type { SampleTest } from './sampleTests';
 
@@ -65,6 +66,14 @@ async function renew(context: Context, sample: SampleTest, candidateIds: string[
     .where('id', 'not in', started)
     .execute();
   const testId = await insertTest(context, sample);
+  if (sample.proctorCode) {
+    await mailProctorCode(
+      context,
+      await ensureInstitution(context),
+      sample.title,
+      sample.proctorCode,
+    );
+  }
   for (const userId of candidateIds) {
     await insertAssignment(context, testId, userId);
   }

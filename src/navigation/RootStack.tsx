@@ -6,7 +6,10 @@ import {
 } from '@react-navigation/native';
 import { Suspense, type ReactElement } from 'react';
 import type { Role } from '../../core/contract';
+import { SkeletonCards } from '../components/molecules/SkeletonCards';
 import { CrashBoundary } from '../components/organisms/CrashBoundary';
+import { InnerHeader } from '../components/organisms/InnerHeader';
+import { Screen } from '../components/templates/Screen';
 import { useServices } from '../context/AppContext';
 import { ConfirmEmailScreen } from '../screens/ConfirmEmail';
 import { ExamScreen } from '../screens/Exam';
@@ -52,7 +55,15 @@ const screensFor: Record<Audience, ReactElement> = {
 function screenLayout({ children }: { children: ReactElement }): ReactElement {
   return (
     <CrashBoundary>
-      <Suspense>{children}</Suspense>
+      <Suspense
+        fallback={
+          <Screen header={<InnerHeader title="Quillseal" />}>
+            <SkeletonCards label="Loading" />
+          </Screen>
+        }
+      >
+        {children}
+      </Suspense>
     </CrashBoundary>
   );
 }

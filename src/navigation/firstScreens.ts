@@ -2,7 +2,7 @@ import type { InitialState } from '@react-navigation/native';
 import type { User } from '../../core/contract';
 import type { ExamDesk } from '../services/attempt/examDesk';
 
-/** A running exam comes first, then a missing photo. Otherwise the role's home will do. */
+/** A running exam comes first, then one waiting to be sent, then a missing photo. */
 export function firstScreensOf(
   user: User,
   desk: ExamDesk,
@@ -12,7 +12,9 @@ export function firstScreensOf(
     return undefined;
   }
   const { stages } = desk.state.getState();
-  const attemptId = Object.keys(stages).find(id => stages[id] === 'answering');
+  const attemptId =
+    Object.keys(stages).find(id => stages[id] === 'answering') ??
+    Object.keys(stages).find(id => stages[id] === 'handing_in');
   if (attemptId) {
     return { routes: [{ name: 'MyTests' }, { name: 'Exam', params: { attemptId } }] };
   }

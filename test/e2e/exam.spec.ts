@@ -140,6 +140,9 @@ test('a timed section is locked before its turn and read-only after it', async (
   });
   await page.getByRole('radio', { name: 'Mars' }).click();
   await expect(page.getByRole('tab', { name: 'Units' })).toBeDisabled();
+  await button(page, 'Submit').click();
+  await expect(page.getByRole('dialog')).toContainText('Units opens by itself');
+  await button(page, 'Keep working').click();
 
   await skipTime(page, world, 2 * MINUTE_MS);
   await expect(page.getByText(short.prompt)).toBeVisible();

@@ -3,6 +3,7 @@ import type { TestSettings, routes } from '../../../core/contract';
 import { testStateAt } from '../../../core/rules/schedule';
 import { queueMail } from '../mail/outbox';
 import { hashProctorCode } from '../proctoring/proctorCode';
+import type { Context } from '../services';
 import type { Call, SignedInContext } from '../transport/handler';
 import { lockTest } from './reading';
 
@@ -29,11 +30,19 @@ export async function setProctorCode(
     .set({ proctorCodeHash: hashProctorCode(secrets, testId, code) })
     .where('id', '=', testId)
     .execute();
+  return mailProctorCode(context, caller.institutionId, title, code);
+}
 
-  const proctors = await db
+export async function mailProctorCode(
+  context: Context,
+  institutionId: string,
+  title: string,
+  code: string,
+): Promise<number> {
+  const proctors = await context.db
     .selectFrom('users')
     .select('id')
-    .where('institutionId', '=', caller.institutionId)
+    .where('institutionId', '=', institutionId)
     .where('role', '=', 'proctor')
     .execute();
   const name = title.trim().replace(/\s+/g, ' ') || 'an untitled test';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radii, spacing, tones, useTheme, type Tone } from '../../theme';
 import { Text } from './Text';
@@ -7,6 +7,11 @@ interface StatTileProps {
   value: string | number;
   label: string;
   tone: Tone;
+}
+
+/** Tiles side by side, wrapping before any word has to break. */
+export function StatTiles({ children }: { children: ReactNode }): ReactElement {
+  return <View style={styles.tiles}>{children}</View>;
 }
 
 export function StatTile({ value, label, tone }: StatTileProps): ReactElement {
@@ -30,8 +35,10 @@ export function StatTile({ value, label, tone }: StatTileProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '30%',
     justifyContent: 'center',
     paddingHorizontal: spacing.xs,
     paddingVertical: spacing.sm,

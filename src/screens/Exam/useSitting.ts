@@ -25,3 +25,11 @@ export function useProgress(
     }),
   );
 }
+
+/** The name of the next section that has yet to open. */
+export function useUpcomingSection({ state, paper }: Sitting): string | undefined {
+  return useStore(
+    state,
+    ({ sectionPhases }) => paper.sections.find(({ id }) => sectionPhases[id] === 'upcoming')?.name,
+  );
+}

@@ -19,6 +19,5 @@ export const useStyles = themedStyles(({ colors }) => ({
   },
   currentDisc: { backgroundColor: colors.primary },
   passedDisc: { backgroundColor: colors.accent },
-  tiles: { alignItems: 'stretch' },
   section: { gap: spacing.xs, paddingTop: 12, borderTopWidth: 1, borderColor: colors.hairline },
 }));

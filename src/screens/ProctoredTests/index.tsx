@@ -12,7 +12,7 @@ import { ProctoredTestCard } from './components/ProctoredTestCard';
 
 export function ProctoredTestsScreen(): ReactElement {
   const { email } = useUser();
-  const query = useApiQuery(routes.proctoredTests, {});
+  const query = useApiQuery(routes.proctoredTests, {}, { refetchInterval: 15_000 });
   return (
     <HomeScreen title="Proctored Tests" query={query}>
       <Fetched query={query} what="the proctored tests">

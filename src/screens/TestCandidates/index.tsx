@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { routes } from '../../../core/contract';
-import { StatTile } from '../../components/atoms/StatTile';
+import { StatTile, StatTiles } from '../../components/atoms/StatTile';
 import { SearchField } from '../../components/molecules/SearchField';
 import { Segments } from '../../components/molecules/Segments';
 import { Fetched, OutOfDateStrip } from '../../components/organisms/Fetched';
@@ -14,7 +13,6 @@ import type { ScreenProps } from '../../navigation/stack';
 import { CandidateList } from './components/CandidateList';
 import { ExportButton } from './components/ExportButton';
 import { GradingList } from './components/GradingList';
-import { styles } from './styles';
 
 const TABS = [
   { value: 'candidates', label: 'Candidates' },
@@ -47,7 +45,7 @@ export function TestCandidatesScreen({
         />
       }
     >
-      <View style={styles.tiles}>
+      <StatTiles>
         <StatTile value={counts?.writing ?? '–'} label="Writing" tone="info" />
         <StatTile value={counts?.submitted ?? '–'} label="Submitted" tone="success" />
         <StatTile
@@ -55,7 +53,7 @@ export function TestCandidatesScreen({
           label="Need you"
           tone={counts?.inNeed ? 'warning' : 'neutral'}
         />
-      </View>
+      </StatTiles>
       <Segments label="Show" items={TABS} value={tab} onChange={setTab} />
       {tab === 'grading' ? (
         <GradingList testId={testId} />

@@ -1,6 +1,6 @@
 import Undo from 'lucide-react-native/icons/undo-2';
 import { useState, type ReactElement } from 'react';
-import { Animated, View } from 'react-native';
+import { Animated, PixelRatio, View } from 'react-native';
 import { asPlacements } from '../../../../core/rules/answers';
 import { radii, spacing, themedStyles } from '../../../theme';
 import { Button } from '../../atoms/Button';
@@ -13,6 +13,9 @@ import { placeToken, slotOf } from './placeToken';
 import { Token } from './Token';
 import { TokenFace } from './TokenFace';
 import { useDragBoard } from './useDragBoard';
+
+/** With large text, a slot drops beneath its label. */
+const HALF_WIDTH = 120;
 
 export function DragInput({
   question,
@@ -113,6 +116,7 @@ const useStyles = themedStyles(({ colors }) => ({
   board: { zIndex: 1, gap: spacing.sm },
   slot: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
     padding: spacing.sm,
@@ -129,7 +133,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radii.field,
     boxShadow: `0 8px 16px ${colors.raisedShadow}`,
   },
-  half: { flex: 1 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: HALF_WIDTH * PixelRatio.getFontScale() },
   tray: {
     minHeight: 68,
     alignContent: 'center',

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { AssignmentReport } from '../../../../core/contract';
 import { counted } from '../../../../core/text/words';
-import { StatTile } from '../../../components/atoms/StatTile';
+import { StatTile, StatTiles } from '../../../components/atoms/StatTile';
 import { Text } from '../../../components/atoms/Text';
 import { Notice } from '../../../components/molecules/Notice';
 import { spacing } from '../../../theme';
@@ -21,7 +21,7 @@ export function Report({
   }
   return (
     <View aria-live="polite" style={styles.report}>
-      <View style={styles.tiles}>
+      <StatTiles>
         <StatTile value={added} label="Added" tone="success" />
         <StatTile value={alreadyAssigned} label="Already there" tone="info" />
         <StatTile
@@ -29,7 +29,7 @@ export function Report({
           label="Not read"
           tone={unreadableCount > 0 ? 'warning' : 'neutral'}
         />
-      </View>
+      </StatTiles>
       {repeats > 0 && (
         <Text variant="caption" color="muted">
           Skipped {counted(repeats, 'repeat')} in your list.

@@ -1,11 +1,9 @@
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { CandidateRecord, Latecomers } from '../../../../core/contract';
 import { FLAG_WORDS, formatRoughDuration } from '../../../../core/text/oversightWords';
 import { formatNumber } from '../../../../core/text/words';
-import { StatTile } from '../../../components/atoms/StatTile';
-import { useStyles } from '../styles';
+import { StatTile, StatTiles } from '../../../components/atoms/StatTile';
 import { ActionButton } from './ActionButton';
 import { ConcernCard } from './ConcernCard';
 
@@ -20,7 +18,6 @@ interface LatecomersCardProps {
 }
 
 export function LatecomersCard({ record, latecomers }: LatecomersCardProps): ReactElement {
-  const styles = useStyles();
   const { attemptId } = record;
   const { arrival, questionNumbers, delayMs, counted, scoreWith, scoreWithout } = latecomers;
   const { flag, after } = KINDS[arrival];
@@ -54,7 +51,7 @@ export function LatecomersCard({ record, latecomers }: LatecomersCardProps): Rea
         </>
       }
     >
-      <View style={styles.columns}>
+      <StatTiles>
         <StatTile
           value={formatNumber(scoreWithout)}
           label="Score without"
@@ -65,7 +62,7 @@ export function LatecomersCard({ record, latecomers }: LatecomersCardProps): Rea
           label="Score with"
           tone={counted ? 'success' : 'neutral'}
         />
-      </View>
+      </StatTiles>
     </ConcernCard>
   );
 }

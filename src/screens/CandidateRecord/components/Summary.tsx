@@ -7,7 +7,7 @@ import { formatNumber } from '../../../../core/text/words';
 import { Avatar } from '../../../components/atoms/Avatar';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
-import { StatTile } from '../../../components/atoms/StatTile';
+import { StatTile, StatTiles } from '../../../components/atoms/StatTile';
 import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { useServerTime } from '../../../hooks/useServerTime';
@@ -44,7 +44,7 @@ export function Summary({ record }: { record: CandidateRecord }): ReactElement {
         {record.gradingPending && <Chip label="Grading pending" tone="note" />}
       </Row>
       {deadline !== null && (
-        <View style={styles.columns}>
+        <StatTiles>
           <StatTile
             value={`${record.answered}/${test.questionCount}`}
             label="Answered"
@@ -59,7 +59,7 @@ export function Summary({ record }: { record: CandidateRecord }): ReactElement {
               tone="success"
             />
           )}
-        </View>
+        </StatTiles>
       )}
       {deadline !== null && (
         <View>

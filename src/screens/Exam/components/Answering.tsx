@@ -21,15 +21,12 @@ export function Answering({ sitting }: SittingProps): ReactElement {
     <Screen
       scroll={false}
       header={<ExamHeader sitting={sitting} onOpen={setPanel} />}
-      banner={
-        <>
-          <Warnings sitting={sitting} />
-          <SectionTimer sitting={sitting} />
-        </>
-      }
+      banner={<SectionTimer sitting={sitting} />}
       footer={<QuestionControls sitting={sitting} onFinish={() => setPanel('palette')} />}
     >
       <CurrentQuestion sitting={sitting} />
+      {/* Beneath the question, so that a flapping network never moves an option under a finger. */}
+      <Warnings sitting={sitting} />
       {panel === 'palette' && <Palette sitting={sitting} onClose={closePanel} />}
       {panel === 'submit' && <SubmitDialog sitting={sitting} onCancel={closePanel} />}
     </Screen>

@@ -10,7 +10,7 @@ import { Text } from '../../../components/atoms/Text';
 import { useAnnouncement } from '../../../components/molecules/useAnnouncement';
 import { useServerTime } from '../../../hooks/useServerTime';
 import { radii, spacing, themedStyles } from '../../../theme';
-import type { SittingProps } from '../useSitting';
+import { useUpcomingSection, type SittingProps } from '../useSitting';
 
 /** The last five minutes, or the last fifth of a short test. */
 const warningSpan = (totalMs: number): number => Math.min(5 * MINUTE_MS, totalMs / 5);
@@ -34,6 +34,7 @@ export function TestTimer({ sitting: { schedule } }: SittingProps): ReactElement
 export function SectionTimer({ sitting }: SittingProps): ReactNode {
   const { timed, closesAt } = useStore(sitting.state, () => sitting.current.span);
   const styles = useStyles();
+  const upcoming = useUpcomingSection(sitting);
   const closed = useServerTime(now => now >= closesAt);
   const nearlyOver = useServerTime(now => closesAt - now <= MINUTE_MS / 2);
   const color = nearlyOver ? 'warning' : 'info';
@@ -41,12 +42,13 @@ export function SectionTimer({ sitting }: SittingProps): ReactNode {
     timed && (
       <Row style={[styles.strip, nearlyOver && styles.warning]}>
         <Icon icon={Hourglass} size={14} color={color} />
-        <Text variant="captionStrong" color={color} tabular>
+        <Text variant="captionStrong" color={color} tabular style={styles.message}>
           {closed ? (
             'This section has closed'
           ) : (
             <>
               This section closes in <TimeLeft until={closesAt} />
+              {upcoming !== undefined && ', then the next opens'}
             </>
           )}
         </Text>
@@ -74,5 +76,6 @@ const useStyles = themedStyles(({ colors }) => ({
     paddingVertical: 6,
     backgroundColor: colors.infoBg,
   },
+  message: { flexShrink: 1 },
   warning: { backgroundColor: colors.warningBg },
 }));

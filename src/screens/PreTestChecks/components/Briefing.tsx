@@ -14,24 +14,23 @@ import { GroupLabel } from '../../../components/atoms/GroupLabel';
 import type { IconComponent } from '../../../components/atoms/Icon';
 import { IconTile } from '../../../components/atoms/IconTile';
 import { Row } from '../../../components/atoms/Row';
-import { StatTile } from '../../../components/atoms/StatTile';
+import { StatTile, StatTiles } from '../../../components/atoms/StatTile';
 import { Text } from '../../../components/atoms/Text';
 import { useStyles } from '../styles';
 
 /** The paper's shape and rules, to read before the timer starts. */
 export function Briefing({ test }: { test: AssignedTest }): ReactElement {
-  const styles = useStyles();
   const { outline, durationMin, cameraRequired } = test;
   const { questionCount, totalMarks } = totalsOf(outline);
   return (
     <>
       <GroupLabel>About this test</GroupLabel>
       <Card>
-        <Row style={styles.tiles}>
+        <StatTiles>
           <StatTile tone="success" label="Minutes" value={durationMin} />
           <StatTile tone="info" label="Questions" value={questionCount} />
           <StatTile tone="note" label="Marks" value={totalMarks} />
-        </Row>
+        </StatTiles>
         {outline.map(section => (
           <SectionSummary key={section.id} section={section} />
         ))}
@@ -76,7 +75,7 @@ function SectionSummary({ section }: { section: SectionOutline }): ReactElement 
         <Chip label={counted(totalMarks, 'mark')} />
         {timeLimitMin !== null && <Chip tone="info" icon={Timer} label={`${timeLimitMin} min`} />}
         {maxNegativeMarks > 0 && (
-          <Chip tone="danger" label={`Up to ${formatNumber(-maxNegativeMarks)} if wrong`} />
+          <Chip tone="danger" label={`Up to ${formatNumber(-maxNegativeMarks)} a wrong answer`} />
         )}
       </Row>
     </View>

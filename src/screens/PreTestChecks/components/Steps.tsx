@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { CHECK_LIFETIME_MS, MINUTE_MS } from '../../../../core/rules/limits';
 import { formatTime } from '../../../../core/text/time';
 import { Fetched } from '../../../components/organisms/Fetched';
+import { useUser } from '../../../hooks/useUser';
 import type { Checklist } from '../hooks/useChecklist';
 import type { Reveal } from '../hooks/useFollowSteps';
 import { CameraStep } from './CameraStep';
@@ -40,6 +41,9 @@ interface StepsProps {
 
 export function Steps({ checklist, isOpen, reveal }: StepsProps): ReactElement {
   const { attemptId, required, outstanding, checks, camera } = checklist;
+  const { profilePhotoRef } = useUser();
+  // A missing photo is shown at once, and not only after the proctor has been.
+  const needsPhoto = outstanding.includes('face') && !profilePhotoRef;
   const current = isOpen && outstanding[0];
   return (
     <Fetched query={checks} what="your checks">
@@ -53,7 +57,7 @@ export function Steps({ checklist, isOpen, reveal }: StepsProps): ReactElement {
             <Step
               key={check}
               {...step}
-              status={check === current ? 'current' : 'waiting'}
+              status={check === current || (check === 'face' && needsPhoto) ? 'current' : 'waiting'}
               caption={passedAt === null || lacksPermission ? instruction : LAPSED}
             >
               <Body attemptId={attemptId} camera={camera} checks={standing} />

@@ -1,14 +1,14 @@
 import Clock from 'lucide-react-native/icons/clock';
 import PenLine from 'lucide-react-native/icons/pen-line';
 import type { ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import type { Result } from '../../../../core/contract';
 import { formatDayAndTime } from '../../../../core/text/time';
 import { counted, formatNumber } from '../../../../core/text/words';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
 import { ScoreRing } from '../../../components/atoms/ScoreRing';
-import { StatTile } from '../../../components/atoms/StatTile';
+import { StatTile, StatTiles } from '../../../components/atoms/StatTile';
 import { Text } from '../../../components/atoms/Text';
 import { Notice } from '../../../components/molecules/Notice';
 import { useServerTime } from '../../../hooks/useServerTime';
@@ -17,12 +17,9 @@ import { useStyles } from '../styles';
 const NOT_YET = '–';
 /** A longer score is set smaller, to stay inside the ring. */
 const MAX_LARGE_DIGITS = 5;
-/** Past this, three tiles no longer fit side by side. */
-const MAX_ROW_FONT_SCALE = 1.15;
 
 export function ScoreCard({ result }: { result: Result }): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const { score, totalMarks, rank, rankOf, percentile } = result;
   const submitted = useServerTime(now => formatDayAndTime(result.submittedAt, now));
   const closes = useServerTime(now => formatDayAndTime(result.windowEnd, now));
@@ -51,7 +48,8 @@ export function ScoreCard({ result }: { result: Result }): ReactNode {
             {result.title}
           </Text>
           <Text variant="caption" color="muted">
-            {result.correct} correct of {result.attempted} attempted
+            {result.correct} correct of {result.attempted}{' '}
+            {result.gradingPending ? 'marked so far' : 'attempted'}
           </Text>
           <View style={styles.row}>
             <Chip
@@ -64,11 +62,11 @@ export function ScoreCard({ result }: { result: Result }): ReactNode {
           </Text>
         </View>
       </View>
-      <View style={fontScale > MAX_ROW_FONT_SCALE ? styles.stack : styles.stretchedRow}>
+      <StatTiles>
         <StatTile label="Accuracy" value={`${result.accuracyPct}%`} tone="success" />
         <StatTile label="Percentile" value={String(percentile ?? NOT_YET)} tone="info" />
         <StatTile label="Rank" value={String(rank ?? NOT_YET)} tone="note" />
-      </View>
+      </StatTiles>
       {rank === null ? (
         <Notice icon={Clock} title="Rank updates when the window closes" message={closes} />
       ) : (

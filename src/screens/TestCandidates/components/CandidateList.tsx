@@ -44,12 +44,14 @@ export function CandidateList({ testId, roster, paging }: CandidateListProps): R
         ))}
       </View>
       <Pager total={matchCount} {...paging} />
-      <Button
-        label="Assign candidates"
-        variant={isEmpty ? 'primary' : 'outlined'}
-        icon={UserPlus}
-        onPress={() => stack.navigate('AssignCandidates', { testId })}
-      />
+      {!test.closed && (
+        <Button
+          label="Assign candidates"
+          variant={isEmpty ? 'primary' : 'outlined'}
+          icon={UserPlus}
+          onPress={() => stack.navigate('AssignCandidates', { testId })}
+        />
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { outlineOf, totalsOf } from '../../../../core/rules/outline';
 import { formatDateAndTime, formatZone } from '../../../../core/text/localTime';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
-import { StatTile } from '../../../components/atoms/StatTile';
+import { StatTile, StatTiles } from '../../../components/atoms/StatTile';
 import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { CheckChips } from '../../../components/molecules/CheckChips';
@@ -30,11 +30,11 @@ export function LockedSummary({ draft, state }: DraftProps): ReactElement {
           <Chip icon={Lock} label="Locked" />
         </Row>
         <CheckChips test={content} />
-        <Row>
+        <StatTiles>
           <StatTile value={content.durationMin} label="Minutes" tone="info" />
           <StatTile value={questionCount} label="Questions" tone="success" />
           <StatTile value={totalMarks} label="Marks" tone="note" />
-        </Row>
+        </StatTiles>
         {content.proctorRequired && state.saved.state !== 'closed' && (
           <ProctorCode draft={draft} state={state} />
         )}

@@ -83,7 +83,7 @@ function CodeNotice({ issued }: Pick<DraftState, 'issued'>): ReactElement {
     <Notice
       tone="success"
       title={title}
-      message={`It is being mailed to ${counted(issued.proctorsMailed, 'proctor')}.`}
+      message={`Saving it sent it by e-mail to ${counted(issued.proctorsMailed, 'proctor')}.`}
     />
   ) : (
     <Notice
