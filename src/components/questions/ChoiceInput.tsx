@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { asList } from '../../../core/rules/answers';
 import { ChoiceRow } from '../molecules/ChoiceRow';
@@ -17,17 +17,25 @@ export function ChoiceInput({
   return (
     <View role={single ? 'radiogroup' : 'group'} aria-label="Options" style={styles.options}>
       {question.options.map(({ id, text }, index) => (
-        <ChoiceRow
+        <Option
           key={index}
           kind={single ? 'radio' : 'checkbox'}
           label={text}
           checked={single ? value === id : chosen.includes(id)}
           disabled={readOnly}
-          onPress={() => onChange(single ? id : toggled(id))}
+          answerIfPressed={single ? id : toggled(id)}
+          onChange={onChange}
         />
       ))}
     </View>
   );
 }
+
+type OptionProps = Omit<ComponentProps<typeof ChoiceRow>, 'onPress'> &
+  Pick<InputProps, 'onChange'> & { answerIfPressed: InputProps['value'] };
+
+const Option = memo(({ answerIfPressed, onChange, ...row }: OptionProps) => (
+  <ChoiceRow {...row} onPress={() => onChange(answerIfPressed)} />
+));
 
 const styles = StyleSheet.create({ options: { gap: 10 } });

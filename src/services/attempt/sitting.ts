@@ -77,6 +77,19 @@ export class Sitting {
     }
   }
 
+  /** The question before or after the current one, passing over sections that have yet to open. */
+  neighbour(direction: -1 | 1): PlacedQuestion | undefined {
+    let placed = this.questions[this.current.number - 1 + direction];
+    while (placed && this.phaseOf(placed.question.id) === 'upcoming') {
+      placed = this.questions[placed.number - 1 + direction];
+    }
+    return placed;
+  }
+
+  step(direction: -1 | 1): void {
+    this.goTo((this.neighbour(direction) ?? this.current).question.id);
+  }
+
   submit(): void {
     this.handIn(false);
   }

@@ -15,5 +15,5 @@ function findChromium() {
 
 export const chromiumLaunchOptions = {
   executablePath: process.env.CHROMIUM_PATH || findChromium(),
-  args: ['--disable-background-networking'],
+  args: ['--disable-background-networking', '--disable-gpu'],
 } satisfies LaunchOptions;

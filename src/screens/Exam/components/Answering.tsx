@@ -1,5 +1,6 @@
-import { useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
+import type { AnswerValue } from '../../../../core/contract';
 import { CrashBoundary } from '../../../components/organisms/CrashBoundary';
 import { QuestionView } from '../../../components/questions/QuestionView';
 import { Screen } from '../../../components/templates/Screen';
@@ -39,6 +40,10 @@ function CurrentQuestion({ sitting }: SittingProps): ReactElement {
     sitting.state,
     state => state.answers[question.id]?.revision.value ?? null,
   );
+  const answer = useCallback(
+    (changed: AnswerValue) => sitting.answer(question.id, changed),
+    [sitting, question],
+  );
   const isOpen = useStore(sitting.state, state => state.sectionPhases[section.id] === 'open');
   return (
     <CrashBoundary resetKey={question.id}>
@@ -47,7 +52,7 @@ function CurrentQuestion({ sitting }: SittingProps): ReactElement {
         number={number}
         value={value}
         readOnly={!isOpen}
-        onChange={changed => sitting.answer(question.id, changed)}
+        onChange={answer}
       />
     </CrashBoundary>
   );

@@ -38,7 +38,8 @@ export function Palette({ sitting, onClose }: SittingProps & { onClose(): void }
           Math.min(currentRow - LEAD_ROWS, rows.length - ROWS_IN_VIEW),
           0,
         )}
-        initialNumToRender={ROWS_IN_VIEW}
+        // The rest arrive while the sheet is still fading in.
+        initialNumToRender={LEAD_ROWS + 1}
         windowSize={3}
         style={{ maxHeight: (ROWS_IN_VIEW - 0.5) * cellSize }}
         contentContainerStyle={styles.grid}

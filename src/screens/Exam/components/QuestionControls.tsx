@@ -9,25 +9,18 @@ import { Row } from '../../../components/atoms/Row';
 import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { radii, spacing, themedStyles, touchTarget } from '../../../theme';
-import { useCurrentQuestion, type SittingProps } from '../useSitting';
+import type { SittingProps } from '../useSitting';
 
 export function QuestionControls({
   sitting,
   onFinish,
 }: SittingProps & { onFinish(): void }): ReactElement {
-  const current = useCurrentQuestion(sitting);
   const styles = useStyles();
-  const { id } = current.question;
-  const phases = useStore(sitting.state, state => state.sectionPhases);
-  const marked = useStore(
-    sitting.state,
-    state => state.answers[id]?.revision.markedForReview ?? false,
-  );
-  const reachable = sitting.questions.filter(({ section }) => phases[section.id] !== 'upcoming');
-  const place = reachable.indexOf(current);
-  const [previous, next] = [reachable[place - 1], reachable[place + 1]];
-  const markColor = marked ? 'onMarked' : 'markedEdge';
-
+  const hasPrevious = useStore(sitting.state, () => sitting.neighbour(-1) !== undefined);
+  const hasNext = useStore(sitting.state, () => sitting.neighbour(1) !== undefined);
+  const onward = hasNext
+    ? { label: 'Next', trailingIcon: ChevronRight, onPress: () => sitting.step(1) }
+    : { label: 'Review', onPress: onFinish };
   return (
     <Row wraps spread style={styles.controls}>
       <Button
@@ -36,30 +29,35 @@ export function QuestionControls({
         variant="outlined"
         capsule
         compact
-        disabled={!previous}
+        disabled={!hasPrevious}
         style={styles.step}
-        onPress={() => previous && sitting.goTo(previous.question.id)}
+        onPress={() => sitting.step(-1)}
       />
-      <Touchable
-        role="switch"
-        aria-checked={marked}
-        onPress={() => sitting.setMarkedForReview(id, !marked)}
-        style={[styles.mark, marked && styles.marked]}
-      >
-        <Icon icon={Flag} size={16} color={markColor} />
-        <Text variant="captionStrong" color={markColor} style={styles.markLabel}>
-          Mark for review
-        </Text>
-      </Touchable>
-      <Button
-        label={next ? 'Next' : 'Review'}
-        trailingIcon={next && ChevronRight}
-        capsule
-        compact
-        style={styles.step}
-        onPress={next ? () => sitting.goTo(next.question.id) : onFinish}
-      />
+      <ReviewMark sitting={sitting} />
+      <Button capsule compact style={styles.step} {...onward} />
     </Row>
+  );
+}
+
+function ReviewMark({ sitting }: SittingProps): ReactElement {
+  const styles = useStyles();
+  const marked = useStore(
+    sitting.state,
+    ({ answers }) => answers[sitting.current.question.id]?.revision.markedForReview ?? false,
+  );
+  const color = marked ? 'onMarked' : 'markedEdge';
+  return (
+    <Touchable
+      role="switch"
+      aria-checked={marked}
+      onPress={() => sitting.setMarkedForReview(sitting.current.question.id, !marked)}
+      style={[styles.mark, marked && styles.marked]}
+    >
+      <Icon icon={Flag} size={16} color={color} />
+      <Text variant="captionStrong" color={color} style={styles.markLabel}>
+        Mark for review
+      </Text>
+    </Touchable>
   );
 }
 
