@@ -13,7 +13,7 @@ export function Logins(): ReactElement {
         </div>
       ))}
       <div className="row">
-        <span className="chip">proctor code</span>
+        <span className="chip">Proctor code</span>
         <code>{DEV_PROCTOR_CODE}</code>
       </div>
     </section>
