@@ -1,12 +1,13 @@
 import { execFile, spawn } from 'node:child_process';
 import type { ChildProcess } from 'node:child_process';
-import { generateKeyPairSync, randomBytes } from 'node:crypto';
+import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdir, mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { promisify } from 'node:util';
 import { openInbox } from '../../dev/inbox';
+import { newKeyPair } from './keyPair';
 
 const SERVER_FOLDER = join(__dirname, '../../server');
 const runNode = (args: string[], env = process.env) =>
@@ -23,11 +24,7 @@ export async function buildProductionServer(databaseUrl: string) {
   await runNode([require.resolve('tsx/cli'), join(SERVER_FOLDER, 'build.ts'), folder]);
   const main = join(folder, 'main.js');
 
-  const { publicKey, privateKey } = generateKeyPairSync('rsa', {
-    modulusLength: 2048,
-    publicKeyEncoding: { type: 'spki', format: 'pem' },
-    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-  });
+  const { publicKey, privateKey } = newKeyPair();
   await writeFile(join(folder, 'key.pem'), privateKey);
   const inbox = await openInbox();
   const settings = {

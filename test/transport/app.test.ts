@@ -1,10 +1,10 @@
-import { generateKeyPairSync } from 'node:crypto';
 import { routes } from '../../core/contract';
 import { MINUTE_MS } from '../../core/rules/limits';
 import { endSessionsOf } from '../../server/src/sessions/sessions';
 import { importUnwrappingKey } from '../../server/src/transport/nodeCrypto';
 import { systemTime } from '../../src/platform/systemTime';
 import type { HttpRequest, HttpResponse } from '../../src/services/ports';
+import { newKeyPair } from '../support/keyPair';
 import { worldForFile } from '../support/worldForFile';
 
 const world = worldForFile();
@@ -80,11 +80,7 @@ test.each([120, -120])(
 );
 
 test('old and new keys both work during a rotation, and a retired key asks for an update', async () => {
-  const { publicKey, privateKey } = generateKeyPairSync('rsa', {
-    modulusLength: 2048,
-    publicKeyEncoding: { type: 'spki', format: 'pem' },
-    privateKeyEncoding: { type: 'pkcs8', format: 'pem' },
-  });
+  const { publicKey, privateKey } = newKeyPair();
   const newKey = importUnwrappingKey(privateKey);
   const during = await world.addServer({ keys: [...world.services.keys, newKey] });
   const after = await world.addServer({ keys: [newKey] });

@@ -1,12 +1,11 @@
 import { ApiError } from '../../../core/contract';
 import type { ReplyOf, routes } from '../../../core/contract';
 import { EARLY_AUTO_SUBMIT_MS, GRACE_MS } from '../../../core/rules/limits';
-import { scheduleOf } from '../../../core/rules/schedule';
 import { readResult } from '../results/reading';
 import { scoreAttempt } from '../results/scoring';
 import type { Context } from '../services';
 import type { Call } from '../transport/handler';
-import { lockAttempt, timesOf, updateAttempt } from './attempts';
+import { endOf, lockAttempt, timesOf, updateAttempt } from './attempts';
 import type { Attempt } from './attempts';
 import { wasReplaced } from './devices';
 import { raiseFlag } from './journal';
@@ -74,9 +73,4 @@ export async function handIn(
   });
   await scoreAttempt(context, closed);
   return closed;
-}
-
-export async function endOf({ papers, db }: Context, attempt: Attempt): Promise<number> {
-  const times = timesOf(attempt);
-  return scheduleOf(await papers.ofStartedTest(db, attempt.testId), times).endsAt;
 }

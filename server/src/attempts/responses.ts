@@ -1,5 +1,6 @@
 import { CompiledQuery } from 'kysely';
 import { isAttempted } from '../../../core/rules/answers';
+import { newestByQuestion } from '../../../core/rules/revisions';
 import type { ReceivedRevision } from '../../../core/rules/revisions';
 import type { Context } from '../services';
 
@@ -86,4 +87,11 @@ export async function loadRevisions({ db }: Context, attemptId: string): Promise
     updatedAt: row.updatedAt.getTime(),
     receivedAt: row.receivedAt.getTime(),
   }));
+}
+
+export async function loadNewestRevisions(
+  context: Context,
+  attemptId: string,
+): Promise<StoredRevision[]> {
+  return [...newestByQuestion(await loadRevisions(context, attemptId)).values()];
 }

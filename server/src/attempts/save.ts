@@ -1,13 +1,12 @@
 import type { ReplyOf, routes } from '../../../core/contract';
 import { takeIn } from '../../../core/rules/intake';
-import { newestByQuestion } from '../../../core/rules/revisions';
 import { scoreAttempt } from '../results/scoring';
 import { inTransaction } from '../services';
 import { requireLiveSession } from '../sessions/authenticate';
 import type { Call } from '../transport/handler';
 import { lockAttempt, updateAttempt } from './attempts';
 import { receiveRevisions } from './receive';
-import { loadRevisions } from './responses';
+import { loadNewestRevisions } from './responses';
 
 type SaveCall = Call<typeof routes.saveResponses>;
 type Saved = ReplyOf<typeof routes.saveResponses>;
@@ -49,11 +48,13 @@ async function saveUnderLock(call: SaveCall): Promise<Saved> {
   if (attempt.state !== 'in_progress') {
     await scoreAttempt(call, attempt);
   }
-  const fromElsewhere =
-    call.body.responses.length === 0
-      ? [...newestByQuestion(await loadRevisions(call, attempt.id)).values()].filter(
-          ({ deviceId }) => deviceId !== call.body.deviceId,
-        )
-      : undefined;
-  return { receipts, handedIn: attempt.handedInAt !== null, fromElsewhere };
+  const saved = { receipts, handedIn: attempt.handedInAt !== null };
+  if (call.body.responses.length > 0) {
+    return saved;
+  }
+  const newest = await loadNewestRevisions(call, attempt.id);
+  return {
+    ...saved,
+    fromElsewhere: newest.filter(({ deviceId }) => deviceId !== call.body.deviceId),
+  };
 }

@@ -1,16 +1,22 @@
 import { ApiError } from '../../../core/contract';
 import type { KeyedPaper, Paper, StartedAttempt, routes } from '../../../core/contract';
 import { outstandingChecks, requiredChecks } from '../../../core/rules/checks';
-import { newestByQuestion } from '../../../core/rules/revisions';
 import { deadlineFor } from '../../../core/rules/schedule';
 import type { Secrets } from '../secrets';
 import type { Call } from '../transport/handler';
-import { findAttempt, lockAttempt, requireEnterable, timesOf, updateAttempt } from './attempts';
+import {
+  endOf,
+  findAttempt,
+  lockAttempt,
+  requireEnterable,
+  timeOver,
+  timesOf,
+  updateAttempt,
+} from './attempts';
 import type { Attempt } from './attempts';
 import { admitDevice, deviceStanding } from './devices';
-import { endOf } from './handIn';
 import { raiseFlag } from './journal';
-import { loadRevisions } from './responses';
+import { loadNewestRevisions } from './responses';
 
 type StartCall = Call<typeof routes.start>;
 type Started = Omit<StartedAttempt, 'paper'> & { testId: string };
@@ -31,12 +37,12 @@ export async function startAttempt(call: StartCall): Promise<Started> {
 
   if (attempt.startedAt) {
     if (now >= (await endOf(call, attempt))) {
-      throw new ApiError('time_over', 'Your time for this test is over.');
+      throw timeOver();
     }
     if (isNewDevice) {
       await raiseFlag(call, attemptId, 'second_device');
     }
-    const responses = [...newestByQuestion(await loadRevisions(call, attemptId)).values()];
+    const responses = await loadNewestRevisions(call, attemptId);
     return { attemptId, testId, ...timesOf(attempt), responses };
   }
 
