@@ -5,6 +5,8 @@ import { routes } from '../core/contract';
 import type { TestContent } from '../core/contract';
 import { DEV_PUBLIC_KEY } from '../dev/devKeys';
 import { DEV_PROCTOR_CODE } from '../dev/logins';
+import { section } from '../dev/seed/questions';
+import { Text } from '../src/components/atoms/Text';
 import { systemTime } from '../src/platform/systemTime';
 import type { Ports } from '../src/services/ports';
 import { FakeApi } from './fakeApi/fakeApi';
@@ -99,6 +101,22 @@ test('every question type can be seen and the test submitted, through a 401, a 5
   await press('Submit now');
 
   expect(await see('Rank updates when the window closes')).toBeVisible();
+});
+
+test('a keystroke redraws only its field', async () => {
+  await signInWithTest({ sections: [section('Essay', [questions.long])] });
+  await press('Begin');
+  await press('Start Test');
+  const field = await screen.findByLabelText('Your answer', {}, PATIENTLY);
+  // A component that was drawn again has a new props object.
+  const textProps = () => screen.UNSAFE_getAllByType(Text).map(({ props }) => props);
+  fireEvent.changeText(field, 'A');
+  const before = textProps();
+
+  fireEvent.changeText(field, 'An');
+
+  const redrawn = textProps().filter(props => !before.includes(props));
+  expect(redrawn.map(({ children }) => children)).toEqual(['Your answer', '2 / 5000 characters']);
 });
 
 test('a 401 that a refresh does not cure leads to Sign In', async () => {

@@ -97,7 +97,7 @@ test('a token held at the edge scrolls to a slot that was out of view', async ({
 
 test('writing stops at the limit, and clearing it can be undone', async ({ page, world }) => {
   await sitNewTest(page, world, {
-    sections: [section('Sky', [{ ...questions.paragraph, maxChars: 10 }])],
+    sections: [section('Sky', [{ ...questions.paragraph, maxChars: 10 }, questions.short])],
   });
   const answer = page.getByRole('textbox');
   await answer.pressSequentially('Scattering of light');
@@ -105,6 +105,9 @@ test('writing stops at the limit, and clearing it can be undone', async ({ page,
 
   await button(page, 'Clear answer').click();
   await expect(page.getByText('0/1 answered')).toBeVisible();
+  await button(page, 'Next').click();
+  await expect(button(page, 'Undo clear')).toBeHidden();
+  await button(page, 'Previous').click();
   await button(page, 'Undo clear').click();
 
   await expect(answer).toHaveValue('Scattering');

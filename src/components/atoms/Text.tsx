@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { typeScale, useTheme, type ColorToken, type TextVariant } from '../../theme';
+import { themedStyles, typeScale, type ColorToken, type TextVariant } from '../../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -22,13 +22,13 @@ export function Text({
   style,
   ...textProps
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const inks = useInks();
   return (
     <NativeText
       role={heading ? 'heading' : undefined}
       style={[
-        typeScale[variant],
-        { color: colors[color] },
+        styles[variant],
+        inks[color],
         centered && styles.centered,
         tabular && styles.tabular,
         style,
@@ -38,7 +38,12 @@ export function Text({
   );
 }
 
+const useInks = themedStyles(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([token, color]) => [token, { color }])),
+);
+
 const styles = StyleSheet.create({
+  ...typeScale,
   centered: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

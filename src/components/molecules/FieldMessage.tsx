@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useDeferredValue, type ReactElement } from 'react';
 import { Text } from '../atoms/Text';
 import { useAnnouncement } from './useAnnouncement';
 
@@ -9,6 +9,8 @@ export interface FieldMessageProps {
 
 export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement | null {
   useAnnouncement(error);
+  // A counter can trail its keystroke by a frame.
+  const shownHint = useDeferredValue(hint);
   if (error) {
     return (
       <Text role="alert" aria-live="polite" variant="captionStrong" color="danger">
@@ -16,9 +18,9 @@ export function FieldMessage({ error, hint }: FieldMessageProps): ReactElement |
       </Text>
     );
   }
-  return hint ? (
+  return shownHint ? (
     <Text variant="caption" color="muted">
-      {hint}
+      {shownHint}
     </Text>
   ) : null;
 }

@@ -1,5 +1,5 @@
 import Lock from 'lucide-react-native/icons/lock';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import type { Question } from '../../../core/contract';
 import { BLANK_PATTERN } from '../../../core/rules/answers';
 import { penaltyOf } from '../../../core/rules/outline';
@@ -10,9 +10,7 @@ import { Text } from '../atoms/Text';
 import { Notice } from '../molecules/Notice';
 import { instructionFor } from './instructions';
 
-export const Prompt = memo(DrawnPrompt);
-
-function DrawnPrompt({
+export function Prompt({
   question,
   number,
   readOnly,

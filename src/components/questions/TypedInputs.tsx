@@ -24,6 +24,7 @@ export function WrittenInput({
   return (
     <TextField
       label="Your answer"
+      // Not `defaultValue`, to which iOS puts a field back when the theme or text size changes.
       value={text}
       onChangeText={onChange}
       maxLength={question.maxChars}

@@ -1,5 +1,6 @@
+import { useIsFocused } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { GroupLabel } from '../../components/atoms/GroupLabel';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Fetched } from '../../components/organisms/Fetched';
@@ -12,7 +13,17 @@ import { SittingCard } from './components/SittingCard';
 import { UpcomingCard } from './components/UpcomingCard';
 import { useMyTests } from './useMyTests';
 
-export function MyTestsScreen(): ReactElement {
+/** An exam that resumes on top of this screen does not wait for it to be drawn. */
+export function MyTestsScreen(): ReactNode {
+  const isFocused = useIsFocused();
+  const [wasShown, setWasShown] = useState(isFocused);
+  if (isFocused && !wasShown) {
+    setWasShown(true);
+  }
+  return wasShown && <MyTests />;
+}
+
+function MyTests(): ReactElement {
   const { emailConfirmed } = useUser();
   const { query, sittings, open, upcoming, completed } = useMyTests();
   const openCount = sittings.length + open.length;

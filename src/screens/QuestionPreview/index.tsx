@@ -3,7 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { AnswerValue, Question } from '../../../core/contract';
 import { StatusStrip } from '../../components/molecules/StatusStrip';
 import { InnerHeader } from '../../components/organisms/InnerHeader';
-import { QuestionView } from '../../components/questions/QuestionView';
+import { AnswerArea } from '../../components/questions/AnswerArea';
+import { QuestionPage } from '../../components/questions/QuestionPage';
 import { Screen } from '../../components/templates/Screen';
 import type { ScreenProps } from '../../navigation/stack';
 
@@ -22,19 +23,18 @@ export function QuestionPreviewScreen({
   navigation,
 }: ScreenProps<'QuestionPreview'>): ReactElement {
   const [value, setValue] = useState<AnswerValue>(null);
+  const question = withTokensShuffled(route.params.question);
   return (
     <Screen
       scroll={false}
       header={<InnerHeader title="Preview" onBack={navigation.goBack} />}
       banner={<StatusStrip icon={Eye} tone="info" message="As candidates see it. Try it out." />}
     >
-      <QuestionView
-        question={withTokensShuffled(route.params.question)}
-        number={route.params.number}
-        value={value}
-        onChange={setValue}
-        readOnly={false}
-      />
+      <QuestionPage question={question} number={route.params.number}>
+        {scroller => (
+          <AnswerArea question={question} value={value} onChange={setValue} scroller={scroller} />
+        )}
+      </QuestionPage>
     </Screen>
   );
 }

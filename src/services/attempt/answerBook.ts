@@ -1,6 +1,7 @@
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
 import type { LogEntry, Receipt, Result, Revision } from '../../../core/contract';
+import { tallyOf } from './selectors';
 import { entriesOf, sittingPrefix } from './storedSitting';
 import type { Attempt, StoredEntries, StoredSitting } from './storedSitting';
 import type { Answer, EngineDependencies, HandIn, SittingState } from './types';
@@ -34,6 +35,7 @@ export class AnswerBook {
     this.state = createStore<SittingState>(() => ({
       currentQuestionId,
       answers,
+      tally: tallyOf(answers),
       sectionPhases: {},
       handIn,
       result: null,
@@ -154,7 +156,7 @@ export class AnswerBook {
       answers[answer.revision.questionId] = answer;
       this.put(`answer/${answer.revision.questionId}`, answer);
     }
-    this.state.setState({ answers });
+    this.state.setState({ answers, tally: tallyOf(answers) });
   }
 
   private setLogs(logs: LogEntry[]): void {

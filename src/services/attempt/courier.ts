@@ -4,7 +4,6 @@ import type { TimePort } from '../ports';
 import type { AnswerBook } from './answerBook';
 import { retryDelayMs } from './backoff';
 import { Deliveries } from './deliveries';
-import { unsentRevisions } from './selectors';
 import type { EngineDependencies } from './types';
 
 const SLOW_CALL_MS = 4000;
@@ -71,7 +70,7 @@ export class Courier {
     this.sending = true;
     const cancelSlowWarning = this.time.after(SLOW_CALL_MS, () => {
       // A slow log must not count: coming back online is logged in its turn.
-      if (state.getState().handIn || unsentRevisions(state.getState()).length > 0) {
+      if (state.getState().handIn || state.getState().tally.unsent > 0) {
         state.setState({ offline: true });
       }
     });

@@ -1,5 +1,6 @@
 import type { Revision } from '../../../core/contract';
-import type { SittingStage, SittingState } from './types';
+import { isAttempted } from '../../../core/rules/answers';
+import type { SittingStage, SittingState, Tally } from './types';
 
 export function stageOf({ handIn, result }: SittingState): SittingStage {
   if (result) {
@@ -14,6 +15,15 @@ export function unsentRevisions({ answers }: SittingState): Revision[] {
     .map(answer => answer.revision);
 }
 
-export function firstRefusedQuestionId({ answers }: SittingState): string | undefined {
-  return Object.values(answers).find(answer => answer.delivery === 'refused')?.revision.questionId;
+export function tallyOf(answers: SittingState['answers']): Tally {
+  const tally: Tally = { answered: 0, marked: 0, unsent: 0 };
+  for (const { revision, delivery } of Object.values(answers)) {
+    tally.answered += Number(isAttempted(revision.value));
+    tally.marked += Number(revision.markedForReview);
+    tally.unsent += Number(delivery === 'unsent');
+    if (delivery === 'refused') {
+      tally.firstRefusedId ??= revision.questionId;
+    }
+  }
+  return tally;
 }

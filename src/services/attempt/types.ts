@@ -17,6 +17,14 @@ export interface Answer {
   delivery: 'unsent' | 'synced' | 'refused';
 }
 
+export interface Tally {
+  answered: number;
+  marked: number;
+  unsent: number;
+  /** The first question whose last change the server would not take. */
+  firstRefusedId?: string;
+}
+
 export interface HandIn {
   auto: boolean;
   submittedAt: number;
@@ -28,6 +36,8 @@ export interface SittingState {
   currentQuestionId: string;
   /** By question id. An entry keeps its identity until that answer changes. */
   answers: Record<string, Answer>;
+  /** Counted once for each change, however many parts of the screen show it. */
+  tally: Tally;
   /** By section id. */
   sectionPhases: Record<string, Phase>;
   /** Set once input has locked for good. */

@@ -1,11 +1,8 @@
-import { useCallback, useState, type ReactElement } from 'react';
-import { useStore } from 'zustand';
-import type { AnswerValue } from '../../../../core/contract';
-import { CrashBoundary } from '../../../components/organisms/CrashBoundary';
-import { QuestionView } from '../../../components/questions/QuestionView';
+import { useState, type ReactElement } from 'react';
 import { Screen } from '../../../components/templates/Screen';
-import { useCurrentQuestion, type SittingProps } from '../useSitting';
+import type { SittingProps } from '../useSitting';
 import { useSectionNotices } from '../useSectionNotices';
+import { CurrentQuestion } from './CurrentQuestion';
 import { ExamHeader, type Panel } from './ExamHeader';
 import { Palette } from './Palette';
 import { QuestionControls } from './QuestionControls';
@@ -31,29 +28,5 @@ export function Answering({ sitting }: SittingProps): ReactElement {
       {panel === 'palette' && <Palette sitting={sitting} onClose={closePanel} />}
       {panel === 'submit' && <SubmitDialog sitting={sitting} onCancel={closePanel} />}
     </Screen>
-  );
-}
-
-function CurrentQuestion({ sitting }: SittingProps): ReactElement {
-  const { question, number, section } = useCurrentQuestion(sitting);
-  const value = useStore(
-    sitting.state,
-    state => state.answers[question.id]?.revision.value ?? null,
-  );
-  const answer = useCallback(
-    (changed: AnswerValue) => sitting.answer(question.id, changed),
-    [sitting, question],
-  );
-  const isOpen = useStore(sitting.state, state => state.sectionPhases[section.id] === 'open');
-  return (
-    <CrashBoundary resetKey={question.id}>
-      <QuestionView
-        question={question}
-        number={number}
-        value={value}
-        readOnly={!isOpen}
-        onChange={answer}
-      />
-    </CrashBoundary>
   );
 }

@@ -14,7 +14,7 @@ import { Segments } from '../../../components/molecules/Segments';
 import { HeaderBar } from '../../../components/organisms/HeaderBar';
 import { useKeyboardShown } from '../../../hooks/useKeyboardShown';
 import { touchTarget } from '../../../theme';
-import { useProgress, type SittingProps } from '../useSitting';
+import type { SittingProps } from '../useSitting';
 import { SaveIndicator } from './SaveIndicator';
 import { TestTimer } from './Timers';
 
@@ -72,7 +72,7 @@ function SectionTabs({ sitting }: SittingProps): ReactElement {
 }
 
 function Progress({ sitting, onPress }: SittingProps & { onPress(): void }): ReactElement {
-  const { answered } = useProgress(sitting);
+  const answered = useStore(sitting.state, state => state.tally.answered);
   const total = sitting.questions.length;
   const summary = `${answered}/${total} answered`;
   return (

@@ -3,7 +3,6 @@ import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { StatusStrip } from '../../../components/molecules/StatusStrip';
-import { firstRefusedQuestionId } from '../../../services/attempt/selectors';
 import type { Sitting } from '../../../services/attempt/sitting';
 import type { SittingState } from '../../../services/attempt/types';
 import type { SittingProps } from '../useSitting';
@@ -24,7 +23,7 @@ function troubleIn(state: SittingState, sitting: Sitting): string | undefined {
   if (state.refusal) {
     return `${state.refusal} Your answers are kept on this device. Tell your proctor.`;
   }
-  const refused = sitting.find(firstRefusedQuestionId(state) ?? '');
+  const refused = sitting.find(state.tally.firstRefusedId ?? '');
   return (
     refused && `Your last change to question ${refused.number} was not accepted. Answer it again.`
   );
