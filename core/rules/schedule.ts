@@ -1,11 +1,4 @@
-import type {
-  Paper,
-  Question,
-  Section,
-  SectionOutline,
-  TestSettings,
-  TestState,
-} from '../contract';
+import type { AssignedTest, Paper, Question, Section, TestSettings, TestState } from '../contract';
 import { MINUTE_MS } from './limits';
 
 export interface Span {
@@ -44,6 +37,7 @@ export interface Schedule {
 }
 
 type Window = Pick<TestSettings, 'windowStart' | 'windowEnd'>;
+type OutlinedTest = Pick<AssignedTest, 'kind' | 'durationMin' | 'windowEnd' | 'outline'>;
 
 export function phaseAt({ opensAt, closesAt }: Span, now: number): Phase {
   if (now >= closesAt) {
@@ -98,10 +92,14 @@ export function scheduleOf(
   };
 }
 
-export function answeringEndsAt(
-  { kind, outline }: { kind: Paper['kind']; outline: SectionOutline[] },
-  times: AttemptTimes,
-): number {
-  const sections = outline.map(section => ({ ...section, questions: [] }));
-  return scheduleOf({ kind, sections }, times).endsAt;
+/** A schedule's end, known before the paper is. */
+export function answeringEndsAt(test: OutlinedTest, startedAt: number): number {
+  const sections = test.outline.map(section => ({ ...section, questions: [] }));
+  const deadline = deadlineFor(test, startedAt);
+  return scheduleOf({ kind: test.kind, sections }, { startedAt, deadline }).endsAt;
+}
+
+/** The duration, or less where the sections' own timers add up to less. */
+export function fullTimeMin(test: OutlinedTest): number {
+  return answeringEndsAt({ ...test, windowEnd: Infinity }, 0) / MINUTE_MS;
 }

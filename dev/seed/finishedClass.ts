@@ -59,6 +59,7 @@ async function sit(
     assignedAt: new Date(windowStart),
     startedAt: new Date(startedAt),
     deadline: new Date(deadline),
+    endsAt: new Date(deadline),
   });
   await storeRevisions(atHandIn, attemptId, revisions);
   for (const { questionId, id: revisionId, staffMarks: marks } of revisions) {

@@ -53,7 +53,7 @@ async function renew(context: Context, sample: SampleTest, candidateIds: string[
   if (
     await started
       .where('state', '=', 'in_progress')
-      .where('deadline', '>', new Date(now))
+      .where('endsAt', '>', new Date(now))
       .executeTakeFirst()
   ) {
     return;

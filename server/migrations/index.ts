@@ -5,6 +5,7 @@ import { attempts } from './0004-attempts';
 import { results } from './0005-results';
 import { proctoring } from './0006-proctoring';
 import { oversight } from './0007-oversight';
+import { attemptEnds } from './0008-attempt-ends';
 
 /** SQL by name, applied in the names' order. A released migration never changes. */
 export const migrations: Record<string, string> = {
@@ -15,4 +16,5 @@ export const migrations: Record<string, string> = {
   '0005-results': results,
   '0006-proctoring': proctoring,
   '0007-oversight': oversight,
+  '0008-attempt-ends': attemptEnds,
 };

@@ -13,7 +13,7 @@ export async function closeAbandonedAttempts(context: Context): Promise<void> {
     .selectFrom('attempts')
     .select('id')
     .where('state', '=', 'in_progress')
-    .where('deadline', '<', new Date(context.now - GRACE_MS))
+    .where('endsAt', '<', new Date(context.now - GRACE_MS))
     .execute();
   for (const { id } of overdue) {
     await inTransaction(context, transaction => closeUnlessHandedIn(transaction, id)).catch(
@@ -30,7 +30,7 @@ async function closeUnlessHandedIn(context: Context, attemptId: string): Promise
       context,
       await updateAttempt(context, attempt, {
         state: 'auto_submitted',
-        submittedAt: attempt.deadline,
+        submittedAt: attempt.endsAt,
       }),
     );
   }

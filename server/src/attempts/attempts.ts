@@ -1,7 +1,7 @@
 import type { Selectable, SelectQueryBuilder, Updateable } from 'kysely';
 import { ApiError } from '../../../core/contract';
 import type { TestSettings } from '../../../core/contract';
-import { scheduleOf, windowPhase } from '../../../core/rules/schedule';
+import { windowPhase } from '../../../core/rules/schedule';
 import type { AttemptTimes } from '../../../core/rules/schedule';
 import { SETTINGS_COLUMNS, settingsOf } from '../authoring/testColumns';
 import type { Database, Tables } from '../database/database';
@@ -45,21 +45,12 @@ export async function updateAttempt(
 export function timesOf({
   startedAt,
   deadline,
-}: Pick<Attempt, 'startedAt' | 'deadline'>): AttemptTimes {
-  if (!startedAt || !deadline) {
+  endsAt,
+}: Attempt): AttemptTimes & { endsAt: number } {
+  if (!startedAt || !deadline || !endsAt) {
     throw new ApiError('not_started', 'This test has not been started.');
   }
-  return { startedAt: startedAt.getTime(), deadline: deadline.getTime() };
-}
-
-/** When the last section closes, which can be before the deadline. */
-export async function endOf({ papers, db }: Context, attempt: Attempt): Promise<number> {
-  const times = timesOf(attempt);
-  return scheduleOf(await papers.ofStartedTest(db, attempt.testId), times).endsAt;
-}
-
-export function timeOver(): ApiError {
-  return new ApiError('time_over', 'Your time for this test is over.');
+  return { startedAt: startedAt.getTime(), deadline: deadline.getTime(), endsAt: endsAt.getTime() };
 }
 
 /** Refuses unless a device could enter the exam now: what Start and every pre-test check need. */
@@ -67,8 +58,8 @@ export function requireEnterable(attempt: Attempt, now: number): void {
   if (attempt.handedInAt) {
     throw new ApiError('already_submitted', 'You have already submitted this test.');
   }
-  if (attempt.deadline && now >= attempt.deadline.getTime()) {
-    throw timeOver();
+  if (attempt.endsAt && now >= attempt.endsAt.getTime()) {
+    throw new ApiError('time_over', 'Your time for this test is over.');
   }
   const phase = windowPhase(attempt.test, now);
   if (phase === 'upcoming') {

@@ -5,7 +5,7 @@ import { readResult } from '../results/reading';
 import { scoreAttempt } from '../results/scoring';
 import type { Context } from '../services';
 import type { Call } from '../transport/handler';
-import { endOf, lockAttempt, timesOf, updateAttempt } from './attempts';
+import { lockAttempt, timesOf, updateAttempt } from './attempts';
 import type { Attempt } from './attempts';
 import { wasReplaced } from './devices';
 import { raiseFlag } from './journal';
@@ -25,7 +25,7 @@ export async function submitAttempt(
 ): Promise<ReplyOf<typeof routes.submit> | ApiError> {
   const { admissions, body, now } = call;
   const attempt = await lockAttempt(call, call.params.attemptId);
-  const timeLeft = attempt.handedInAt ? 0 : (await endOf(call, attempt)) - now;
+  const timeLeft = attempt.handedInAt ? 0 : timesOf(attempt).endsAt - now;
   // Once time is up any phone may hand in, but only one that passed the checks may bring answers.
   if (timeLeft > 0 || body.responses.length > 0) {
     await admissions.require(call, attempt.id, body.deviceId);
@@ -64,10 +64,10 @@ export async function handIn(
   if (attempt.handedInAt) {
     return attempt;
   }
-  const claimed = Math.max(submittedAt, timesOf(attempt).startedAt);
+  const { startedAt, endsAt } = timesOf(attempt);
   const closed = await updateAttempt(context, attempt, {
     state: auto ? 'auto_submitted' : 'submitted',
-    submittedAt: new Date(Math.min(claimed, context.now, await endOf(context, attempt))),
+    submittedAt: new Date(Math.min(Math.max(submittedAt, startedAt), context.now, endsAt)),
     handedInAt: new Date(context.now),
     timeSpentSec: JSON.stringify(timeSpentSec),
   });

@@ -1,33 +1,32 @@
 import { ApiError } from '../../../core/contract';
 import type { KeyedPaper, Paper, StartedAttempt, routes } from '../../../core/contract';
 import { outstandingChecks, requiredChecks } from '../../../core/rules/checks';
-import { deadlineFor } from '../../../core/rules/schedule';
+import { answeringEndsAt, deadlineFor } from '../../../core/rules/schedule';
+import { SETTINGS_COLUMNS, settingsOf } from '../authoring/testColumns';
 import type { Secrets } from '../secrets';
 import type { Call } from '../transport/handler';
-import {
-  endOf,
-  findAttempt,
-  lockAttempt,
-  requireEnterable,
-  timeOver,
-  timesOf,
-  updateAttempt,
-} from './attempts';
+import { lockAttempt, requireEnterable, timesOf, updateAttempt } from './attempts';
 import type { Attempt } from './attempts';
 import { admitDevice, deviceStanding } from './devices';
 import { raiseFlag } from './journal';
 import { loadNewestRevisions } from './responses';
 
 type StartCall = Call<typeof routes.start>;
-type Started = Omit<StartedAttempt, 'paper'> & { testId: string };
+type Started = Omit<StartedAttempt, 'paper' | 'responses'> & { testId: string };
 
 export async function startAttempt(call: StartCall): Promise<Started> {
-  const { now, params, body } = call;
+  const { db, now, params, body } = call;
   const { attemptId } = params;
-  await lockAttempt(call, attemptId);
+  const locked = await lockAttempt(call, attemptId);
+  const { testId } = locked;
   // The lock may have waited for an edit, and its statement saw the test as it was before.
-  const attempt = await findAttempt(call, attemptId);
-  const { testId } = attempt;
+  const { outline, ...settings } = await db
+    .selectFrom('tests')
+    .select([...SETTINGS_COLUMNS, 'outline'])
+    .where('id', '=', testId)
+    .executeTakeFirstOrThrow();
+  const test = { ...settingsOf(settings), outline };
+  const attempt = { ...locked, test };
   requireEnterable(attempt, now);
   await requireChecks(call, attempt);
   const isNewDevice = await admitDevice(call, attemptId, body.deviceId);
@@ -36,33 +35,35 @@ export async function startAttempt(call: StartCall): Promise<Started> {
   }
 
   if (attempt.startedAt) {
-    if (now >= (await endOf(call, attempt))) {
-      throw timeOver();
-    }
     if (isNewDevice) {
       await raiseFlag(call, attemptId, 'second_device');
     }
-    const responses = await loadNewestRevisions(call, attemptId);
-    return { attemptId, testId, ...timesOf(attempt), responses };
+    return { attemptId, testId, ...timesOf(attempt) };
   }
 
   const started = await updateAttempt(call, attempt, {
     state: 'in_progress',
     startedAt: new Date(now),
-    deadline: new Date(deadlineFor(attempt.test, now)),
+    deadline: new Date(deadlineFor(test, now)),
+    endsAt: new Date(answeringEndsAt(test, now)),
     lastContactAt: new Date(now),
   });
-  return { attemptId, testId, ...timesOf(started), responses: [] };
+  return { attemptId, testId, ...timesOf(started) };
 }
 
 export async function attachPaper(
   call: StartCall,
   { testId, ...started }: Started,
 ): Promise<StartedAttempt> {
-  const { admissions, papers, db, secrets, body } = call;
+  const { admissions, papers, db, secrets, body, now } = call;
   const { attemptId, startedAt, deadline } = started;
   admissions.remember(call, attemptId, body.deviceId, { testId, startedAt, deadline });
-  return { ...started, paper: shuffleTokens(await papers.ofStartedTest(db, testId), secrets) };
+  return {
+    ...started,
+    paper: shuffleTokens(await papers.ofStartedTest(db, testId), secrets),
+    // Read afresh for a repeated call too, since another phone may have answered meanwhile.
+    responses: startedAt === now ? [] : await loadNewestRevisions(call, attemptId),
+  };
 }
 
 async function requireChecks(call: StartCall, attempt: Attempt): Promise<void> {

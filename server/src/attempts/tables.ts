@@ -12,6 +12,7 @@ export interface AttemptTables {
     assignedAt: Date;
     startedAt: Date | null;
     deadline: Date | null;
+    endsAt: Date | null;
     submittedAt: Date | null;
     handedInAt: Date | null;
     lastContactAt: Date | null;

@@ -89,7 +89,12 @@ test.each([
   const start = await world.db.startTransaction().execute();
   await start
     .updateTable('attempts')
-    .set({ state: 'in_progress', startedAt: new Date(), deadline: new Date(complete.windowEnd) })
+    .set({
+      state: 'in_progress',
+      startedAt: new Date(),
+      deadline: new Date(complete.windowEnd),
+      endsAt: new Date(complete.windowEnd),
+    })
     .where('id', '=', attemptId)
     .execute();
 

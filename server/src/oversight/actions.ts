@@ -91,12 +91,12 @@ async function decideCounting(
 }
 
 async function handInForCandidate(context: Context, attempt: Attempt): Promise<void> {
-  const { deadline } = timesOf(attempt);
+  const { endsAt } = timesOf(attempt);
   if (attempt.handedInAt) {
     throw new ApiError('already_submitted', 'This attempt has already been handed in.');
   }
-  if (context.now < deadline) {
+  if (context.now < endsAt) {
     throw new ApiError('conflict', 'This candidate still has time. Wait until it runs out.');
   }
-  await handIn(context, attempt, { auto: true, submittedAt: deadline });
+  await handIn(context, attempt, { auto: true, submittedAt: endsAt });
 }

@@ -24,7 +24,7 @@ function undecided(flag: FlagKind, arrival: Latecomers['arrival']): Condition {
 
 function conditionsAt({ closed }: OverseenTest, now: number): Record<Need, Condition> {
   const couldEnter = sql`${!closed} and attempts.handed_in_at is null
-    and (attempts.deadline is null or attempts.deadline > ${new Date(now)})`;
+    and (attempts.ends_at is null or attempts.ends_at > ${new Date(now)})`;
   return {
     proctor_locked: sql`attempts.proctor_fail_count >= ${PROCTOR_TRIES} and ${couldEnter}`,
     face_locked: sql`attempts.face_fail_count >= ${FACE_TRIES} and ${couldEnter}`,
@@ -33,7 +33,7 @@ function conditionsAt({ closed }: OverseenTest, now: number): Record<Need, Condi
     )`,
     late_answers: undecided('late_answers', 'late'),
     answers_after_hand_in: undecided('answers_after_hand_in', 'after_hand_in'),
-    abandoned: sql`attempts.handed_in_at is null and attempts.deadline < ${new Date(now - GRACE_MS)}`,
+    abandoned: sql`attempts.handed_in_at is null and attempts.ends_at < ${new Date(now - GRACE_MS)}`,
   };
 }
 

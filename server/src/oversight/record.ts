@@ -44,7 +44,7 @@ export async function readRecord(
     ...candidate,
     test,
     startedAt: toInstant(attempt.startedAt),
-    deadline: toInstant(attempt.deadline),
+    deadline: toInstant(attempt.endsAt),
     proctorFailCount: attempt.proctorFailCount,
     faceFailCount: attempt.faceFailCount,
     lastCaptureId,

@@ -1,8 +1,8 @@
 import { routes } from '../../../core/contract';
 import type { AssignedTest } from '../../../core/contract';
-import { answeringEndsAt, testStateAt } from '../../../core/rules/schedule';
-import { timesOf } from '../attempts/attempts';
+import { testStateAt } from '../../../core/rules/schedule';
 import { SETTINGS_COLUMNS, settingsOf } from '../authoring/testColumns';
+import { toInstant } from '../database/columns';
 import { readHeadlines } from '../results/reading';
 import { serve } from '../transport/handler';
 import type { Handler, SignedInContext } from '../transport/handler';
@@ -24,8 +24,7 @@ async function assignedTests(context: SignedInContext): Promise<AssignedTest[]> 
       'attempts.testId',
       'attempts.id',
       'attempts.state',
-      'attempts.startedAt',
-      'attempts.deadline',
+      'attempts.endsAt',
     ])
     .where('attempts.userId', '=', caller.userId)
     .where('tests.institutionId', '=', caller.institutionId)
@@ -43,7 +42,7 @@ async function assignedTests(context: SignedInContext): Promise<AssignedTest[]> 
     attempt: {
       id: row.id,
       state: row.state,
-      deadline: row.startedAt && row.deadline && answeringEndsAt(row, timesOf(row)),
+      deadline: toInstant(row.endsAt),
     },
     result: headlines.get(row.id) ?? null,
   }));

@@ -67,7 +67,7 @@ export function slowWrite<R extends Write, Prepared>(
   });
 }
 
-/** Only what `commit` returns is recorded; `present` adds the bulk, which must never change. */
+/** Only what `commit` returns is recorded; `present` adds the bulk, afresh for each repeat. */
 export function bulkyWrite<R extends Write, Outcome>(
   route: R,
   commit: (call: Call<R>) => Promise<Outcome>,

@@ -1,13 +1,13 @@
 import type { AssignedTest } from '../../../core/contract';
 import { MINUTE_MS } from '../../../core/rules/limits';
-import { deadlineFor, phaseAt } from '../../../core/rules/schedule';
+import { answeringEndsAt, fullTimeMin, phaseAt } from '../../../core/rules/schedule';
 import type { Phase } from '../../../core/rules/schedule';
 import { formatDuration } from '../../../core/text/duration';
 import { formatTime, formatWait } from '../../../core/text/time';
 
 type TimedTest = Pick<
   AssignedTest,
-  'windowStart' | 'windowEnd' | 'durationMin' | 'attempt' | 'result'
+  'windowStart' | 'windowEnd' | 'durationMin' | 'kind' | 'outline' | 'attempt' | 'result'
 >;
 
 /** Whether this candidate can enter the exam yet, or still. */
@@ -22,7 +22,7 @@ export function entryPhase(
 
 /** What a candidate must be told when Start would not give them the full time now. */
 export function timingNote(test: TimedTest, now: number): string {
-  const { windowStart, windowEnd, durationMin, attempt, result } = test;
+  const { windowStart, windowEnd, attempt, result } = test;
   const phase = entryPhase(test, now);
   if (result) {
     return 'You have already submitted this test. Your result is in My Tests.';
@@ -36,8 +36,8 @@ export function timingNote(test: TimedTest, now: number): string {
   if (attempt.deadline) {
     return `This test is already running, with ${wholeMinutes(attempt.deadline - now)} left. The answers that reached the server will be here.`;
   }
-  const timeLeft = deadlineFor(test, now) - now;
-  const fullTime = durationMin * MINUTE_MS;
+  const timeLeft = answeringEndsAt(test, now) - now;
+  const fullTime = fullTimeMin(test) * MINUTE_MS;
   return timeLeft < fullTime
     ? `This test closes at ${formatTime(windowEnd)}, so you have ${wholeMinutes(timeLeft)} instead of the full ${wholeMinutes(fullTime)}.`
     : '';

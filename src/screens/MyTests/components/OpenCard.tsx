@@ -2,6 +2,7 @@ import ArrowRight from 'lucide-react-native/icons/arrow-right';
 import type { ReactElement } from 'react';
 import type { AssignedTest } from '../../../../core/contract';
 import { requiredChecks } from '../../../../core/rules/checks';
+import { fullTimeMin } from '../../../../core/rules/schedule';
 import { formatWhen } from '../../../../core/text/time';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
@@ -27,7 +28,7 @@ export function OpenCard({ test }: { test: AssignedTest }): ReactElement {
         </Text>
         <Chip tone="success" label={`Closes ${closing}`} />
       </Row>
-      <TestFacts durationMin={test.durationMin} {...totalsOf(test.outline)} />
+      <TestFacts durationMin={fullTimeMin(test)} {...totalsOf(test.outline)} />
       <CheckChips test={test} />
       {deadline !== null && (
         <Notice

@@ -1,6 +1,7 @@
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import type { AssignedTest } from '../../../../core/contract';
+import { fullTimeMin } from '../../../../core/rules/schedule';
 import { formatDayAndTime, formatWait } from '../../../../core/text/time';
 import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
@@ -19,7 +20,7 @@ export function UpcomingCard({ test }: { test: AssignedTest }): ReactElement {
         bare
         leading={<DateTile instant={test.windowStart} />}
         title={test.title}
-        subtitle={`${opening} · ${test.durationMin} min`}
+        subtitle={`${opening} · ${fullTimeMin(test)} min`}
       />
       <CheckChips test={test} />
       <Row wraps spread>

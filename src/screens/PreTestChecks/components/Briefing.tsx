@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import type { AssignedTest, SectionOutline } from '../../../../core/contract';
 import { totalsOf } from '../../../../core/rules/outline';
+import { fullTimeMin } from '../../../../core/rules/schedule';
 import { counted, formatNumber } from '../../../../core/text/words';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
@@ -20,14 +21,14 @@ import { useStyles } from '../styles';
 
 /** The paper's shape and rules, to read before the timer starts. */
 export function Briefing({ test }: { test: AssignedTest }): ReactElement {
-  const { outline, durationMin, cameraRequired } = test;
+  const { outline, cameraRequired } = test;
   const { questionCount, totalMarks } = totalsOf(outline);
   return (
     <>
       <GroupLabel>About this test</GroupLabel>
       <Card>
         <StatTiles>
-          <StatTile tone="success" label="Minutes" value={durationMin} />
+          <StatTile tone="success" label="Minutes" value={fullTimeMin(test)} />
           <StatTile tone="info" label="Questions" value={questionCount} />
           <StatTile tone="note" label="Marks" value={totalMarks} />
         </StatTiles>
