@@ -6,6 +6,7 @@ import { results } from './0005-results';
 import { proctoring } from './0006-proctoring';
 import { oversight } from './0007-oversight';
 import { attemptEnds } from './0008-attempt-ends';
+import { userReferences } from './0009-user-references';
 
 /** SQL by name, applied in the names' order. A released migration never changes. */
 export const migrations: Record<string, string> = {
@@ -17,4 +18,5 @@ export const migrations: Record<string, string> = {
   '0006-proctoring': proctoring,
   '0007-oversight': oversight,
   '0008-attempt-ends': attemptEnds,
+  '0009-user-references': userReferences,
 };

@@ -26,8 +26,9 @@ export async function matchCapture(
 ): Promise<ReplyOf<typeof routes.verifyFace>> {
   const { db, faceMatcher, caller, params, now } = call;
   const { deviceId } = call.body;
-  const photo = await lockProfilePhoto(call, caller.userId);
+  // An attempt is always locked before its user, so that two calls cannot wait on each other.
   const attempt = await lockAttempt(call, params.attemptId);
+  const photo = await lockProfilePhoto(call, caller.userId);
   // Again, since another capture may have taken the last try meanwhile.
   requireMatchable(attempt, photo, now);
 
