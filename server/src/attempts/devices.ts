@@ -1,7 +1,13 @@
+import { sql } from 'kysely';
 import type { Check } from '../../../core/rules/checks';
 import { toInstant } from '../database/columns';
 import type { Context } from '../services';
 import type { Attempt } from './attempts';
+
+const LAST_USED = sql`greatest(admitted_at, (
+  select max(updated_at) from responses
+  where (attempt_id, device_id) = (attempt_devices.attempt_id, attempt_devices.device_id)
+))`;
 
 export interface DeviceStanding {
   /** It has been through Start, and needs no further checks. */
@@ -25,7 +31,7 @@ export async function deviceStanding(
     passedAt: {
       camera: toInstant(row?.cameraPassedAt),
       proctor: toInstant(row?.proctorPassedAt),
-      face: toInstant(row?.facePassedAt ?? faceWaivedAt),
+      face: Math.max(toInstant(row?.facePassedAt) ?? 0, toInstant(faceWaivedAt) ?? 0) || null,
     },
   };
 }
@@ -50,7 +56,7 @@ export async function admitDevice(
   return Boolean(numInsertedOrUpdatedRows);
 }
 
-/** Whether the candidate has since gone through Start on another device. */
+/** Whether the candidate has since started or answered on another device. */
 export async function wasReplaced(
   { db }: Context,
   attemptId: string,
@@ -61,7 +67,7 @@ export async function wasReplaced(
     .select('deviceId')
     .where('attemptId', '=', attemptId)
     .where('admittedAt', 'is not', null)
-    .orderBy('admittedAt', 'desc')
+    .orderBy(LAST_USED, 'desc')
     .execute();
   return latestFirst.findIndex(device => device.deviceId === deviceId) > 0;
 }

@@ -1,9 +1,11 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { FlagKind, LogEntry, Receipt } from '../../../core/contract';
 import { takeIn } from '../../../core/rules/intake';
 import { newestByQuestion } from '../../../core/rules/revisions';
 import type { Arrival, ReceivedRevision } from '../../../core/rules/revisions';
+import { scoreAttempt } from '../results/scoring';
 import type { Context } from '../services';
-import { timesOf } from './attempts';
+import { timesOf, updateAttempt } from './attempts';
 import type { Attempt } from './attempts';
 import { logEvents, raiseFlag } from './journal';
 import { loadRevisions, storeRevisions } from './responses';
@@ -26,8 +28,12 @@ export async function receiveRevisions(
     handedIn: attempt.handedInAt !== null,
     receivedAt: context.now,
   });
-  const news = await withoutStaleLatecomers(context, attempt.id, accepted);
+  const news = await withoutStaleLatecomers(context, attempt, accepted);
   await storeRevisions(context, attempt.id, news);
+  if (news.length > 0 && attempt.submittedAt) {
+    // The admin's yes covered what had arrived by then. Left standing, it would let answers be tried out.
+    await scoreAttempt(context, await updateAttempt(context, attempt, { countAfterHandIn: false }));
+  }
 
   const flags = new Set(news.flatMap(({ arrival }) => FLAG_BY_ARRIVAL[arrival] ?? []));
   if (aheadOfSchedule) {
@@ -53,19 +59,26 @@ export async function receiveLogs(
   }
 }
 
-/** A repeat, or a revision that another has replaced, is no cause for a flag. */
+/** A repeat, a replaced revision or a mere mark for review is no cause for a flag. */
 async function withoutStaleLatecomers(
   context: Context,
-  attemptId: string,
+  attempt: Attempt,
   arrivals: ReceivedRevision[],
 ): Promise<ReceivedRevision[]> {
   const isOnTime = (revision: ReceivedRevision): boolean => revision.arrival === 'on_time';
   if (arrivals.every(isOnTime)) {
     return arrivals;
   }
+  const stored = await loadRevisions(context, attempt.id);
+  const before = newestByQuestion(stored);
   // Of two copies of one revision the earlier in this list wins, which is the stored one.
-  const newest = newestByQuestion([...(await loadRevisions(context, attemptId)), ...arrivals]);
-  return arrivals.filter(
-    revision => isOnTime(revision) || newest.get(revision.questionId) === revision,
-  );
+  const after = newestByQuestion([...stored, ...arrivals]);
+  const untouched = { value: null, updatedAt: timesOf(attempt).startedAt };
+
+  function changesAnswer(revision: ReceivedRevision): boolean {
+    const { value, updatedAt } = before.get(revision.questionId) ?? untouched;
+    const onlyMarks = revision.updatedAt <= updatedAt && isDeepStrictEqual(revision.value, value);
+    return after.get(revision.questionId) === revision && !onlyMarks;
+  }
+  return arrivals.filter(revision => isOnTime(revision) || changesAnswer(revision));
 }

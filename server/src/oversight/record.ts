@@ -1,6 +1,6 @@
 import { ApiError } from '../../../core/contract';
 import type { CandidateRecord, Latecomers, routes } from '../../../core/contract';
-import { CHECK_LIFETIME_MS } from '../../../core/rules/limits';
+import { CHECK_LIFETIME_MS, FACE_TRIES } from '../../../core/rules/limits';
 import { scheduleOf } from '../../../core/rules/schedule';
 import { findAttempt, timesOf } from '../attempts/attempts';
 import type { Attempt } from '../attempts/attempts';
@@ -52,7 +52,7 @@ export async function readRecord(
       attempt.test.faceCheckRequired &&
       !attempt.submittedAt &&
       call.now < attempt.test.windowEnd &&
-      lastCaptureId === null &&
+      attempt.faceFailCount < FACE_TRIES &&
       !isWaived,
     latecomers,
   };

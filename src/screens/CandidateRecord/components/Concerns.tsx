@@ -83,11 +83,15 @@ export function Concerns({ record }: { record: CandidateRecord }): ReactElement 
           }
         />
       )}
+      {record.latecomers.map(latecomers => (
+        <LatecomersCard key={latecomers.arrival} record={record} latecomers={latecomers} />
+      ))}
+      {lastCaptureId !== null && <FaceCard record={record} captureId={lastCaptureId} />}
       {record.mayWaiveFace && (
         <ConcernCard
           icon={ScanFace}
-          tone="info"
-          title="No face check yet"
+          tone={lastCaptureId === null ? 'info' : 'neutral'}
+          title={lastCaptureId === null ? 'No face check yet' : 'If they need another face check'}
           message="If the camera cannot find their face, have a proctor check who they are and excuse them."
           actions={
             <ActionButton
@@ -105,10 +109,6 @@ export function Concerns({ record }: { record: CandidateRecord }): ReactElement 
           }
         />
       )}
-      {record.latecomers.map(latecomers => (
-        <LatecomersCard key={latecomers.arrival} record={record} latecomers={latecomers} />
-      ))}
-      {lastCaptureId !== null && <FaceCard record={record} captureId={lastCaptureId} />}
     </>
   );
 }
