@@ -116,12 +116,16 @@ export const attemptRoutes = {
     path: '/attempts/:attemptId/responses',
     access: ['candidate'],
     repeatable: true,
-    body: fromDeviceSchema.extend({ responses: revisionBatchSchema }),
+    body: fromDeviceSchema.extend({
+      responses: revisionBatchSchema,
+      /** The revisions on a device that has been out of touch. */
+      heldIds: z.array(idSchema).max(MAX_QUESTIONS).optional(),
+    }),
     reply: z.object({
       receipts: z.array(receiptSchema),
       handedIn: z.boolean(),
-      /** For an empty batch: the answers whose newest revision came from another device. */
-      fromElsewhere: z.array(revisionSchema).optional(),
+      /** Each question's newest revision, where `heldIds` lacks it. */
+      missing: z.array(revisionSchema).optional(),
     }),
   },
   saveLogs: {

@@ -17,7 +17,8 @@ export class SessionKeeper {
   }
 
   async restore(): Promise<void> {
-    const stored = await this.keystore.read();
+    // Android can lose the entry's key. Signing in replaces it, and frees the answers waiting here.
+    const stored = await this.keystore.read().catch(() => null);
     this.state.setState({ session: stored ? (JSON.parse(stored) as Session) : null });
   }
 

@@ -196,6 +196,53 @@ test('an answer after a restart outranks ones that reached the server but never 
   expect((await room.recordOf(attemptId)).answers).toEqual({ [short.id]: 'Hz' });
 });
 
+test('a restart brings back an answer that reached the server but never the disk', async () => {
+  const { phone, sitting } = await beginExam();
+  sitting().answer(short.id, 'H');
+  await room.time.pass(5000);
+  phone.diskFull = true;
+  sitting().answer(short.id, 'Hertz');
+  await room.time.pass(5000);
+  phone.kill();
+  phone.diskFull = false;
+
+  await phone.launch();
+  await room.time.pass(0);
+
+  expect(sitting().state.getState().answers[short.id].revision.value).toBe('Hertz');
+});
+
+test('text that a keyboard pushes past the limit is cut to it, and not refused whole', async () => {
+  const { long, fill } = exam.questions;
+  const { phone, sitting, attemptId } = await beginExam();
+  phone.setConnected(false);
+  sitting().answer(long.id, 'e'.repeat(5001));
+  sitting().answer(fill.id, ['mass', 'a'.repeat(201)]);
+  sitting().submit();
+
+  phone.setConnected(true);
+  await room.time.pass(5000);
+
+  expect((await room.recordOf(attemptId)).answers).toEqual({
+    [long.id]: 'e'.repeat(5000),
+    [fill.id]: ['mass', 'a'.repeat(200)],
+  });
+});
+
+test('a keystore that cannot be read asks for a sign-in, and the answers are still there', async () => {
+  const { phone, sitting, user, attemptId } = await beginExam();
+  sitting().answer(short.id, 'Hz');
+  await room.time.pass(0);
+  phone.keystore.read = () => Promise.reject(new Error('Could not decrypt'));
+
+  await phone.launch();
+  expect(phone.services.sessions.current).toBeNull();
+  await room.signIn(phone, user);
+  await room.time.pass(0);
+
+  expect((await room.recordOf(attemptId)).answers).toEqual({ [short.id]: 'Hz' });
+});
+
 test('with a full disk, answers keep reaching the server through token refreshes', async () => {
   const { phone, sitting, attemptId } = await beginExam({ durationMin: 60 });
   phone.diskFull = true;

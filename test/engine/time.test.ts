@@ -164,12 +164,16 @@ test('a section closed by a clock that jumped in the background reopens by itsel
   expect(Object.values(sitting().state.getState().sectionPhases)).toEqual(['open', 'upcoming']);
 });
 
-test('time hidden from the timer just before handing in is flagged', async () => {
-  const { phone, sitting, attemptId } = await beginExam({ durationMin: 1 });
+test.each([
+  ['back by under two minutes', 1, 110_000, -110_000],
+  ['back by ten minutes', 10, 10 * MINUTE_MS, -10 * MINUTE_MS],
+  ['forward by ten minutes', 30, 0, 10 * MINUTE_MS],
+])('a clock set %s just before handing in is flagged', async (_, durationMin, awayMs, error) => {
+  const { phone, sitting, attemptId } = await beginExam({ durationMin });
   phone.setConnected(false);
   phone.kill();
-  await room.time.pass(110_000);
-  phone.clockError = -110_000;
+  await room.time.pass(awayMs);
+  phone.clockError = error;
   await phone.launch();
   sitting().submit();
   await room.time.pass(0);
@@ -177,5 +181,21 @@ test('time hidden from the timer just before handing in is flagged', async () =>
   phone.setConnected(true);
   await room.time.pass(0);
 
+  expect(stageOf(sitting().state.getState())).toBe('done');
   expect((await room.recordOf(attemptId)).flags).toEqual(['clock_jump']);
+});
+
+test('a mark for review that arrives late changes no answer, and raises no flag', async () => {
+  const { phone, sitting, attemptId } = await beginExam({ durationMin: 1 });
+  sitting().answer(short.id, 'Hz');
+  await room.time.pass(5000);
+  phone.setConnected(false);
+  sitting().setMarkedForReview(short.id, true);
+  sitting().setMarkedForReview(mcq.id, true);
+  await room.time.pass(5 * MINUTE_MS);
+
+  phone.setConnected(true);
+  await room.time.pass(0);
+
+  expect(await room.recordOf(attemptId)).toMatchObject({ score: 4, flags: [] });
 });

@@ -55,6 +55,34 @@ test('back on the first phone, the candidate finds what they wrote on the second
   expect(sitting().state.getState().answers[long.id].revision.value).toBe('Intro. The rest.');
 });
 
+test('a first phone that stayed in front catches up when its network returns', async () => {
+  const { phone, sitting, user, attemptId } = await beginExam();
+  phone.setConnected(false);
+  sitting().answer(long.id, 'Intro.');
+  await room.time.pass(5000);
+  (await (await room.phoneOf(user)).desk.start(attemptId)).answer(long.id, 'Intro. The rest.');
+  await room.time.pass(MINUTE_MS);
+
+  phone.setConnected(true);
+  await room.time.pass(0);
+
+  expect(sitting().state.getState().answers[long.id].revision.value).toBe('Intro. The rest.');
+});
+
+test('Start again after a lost reply brings what was answered elsewhere meanwhile', async () => {
+  const { user, attemptId } = await room.assign({ sections: exam.sections });
+  const phone = await room.phoneOf(user);
+  phone.http = { send: request => room.http.send(request).then(() => Promise.reject(new Error())) };
+  await expect(phone.desk.start(attemptId)).rejects.toMatchObject({ kind: 'offline' });
+  (await (await room.phoneOf(user)).desk.start(attemptId)).answer(long.id, 'An essay.');
+  await room.time.pass(MINUTE_MS);
+  phone.http = room.http;
+
+  const { state } = await phone.desk.start(attemptId);
+
+  expect(state.getState().answers[long.id]?.revision.value).toBe('An essay.');
+});
+
 test('a phone left running does not hand in ahead of the one in use', async () => {
   const { sitting, user, attemptId } = await beginExam({ durationMin: 1 });
   await room.time.pass(1000);
@@ -68,6 +96,23 @@ test('a phone left running does not hand in ahead of the one in use', async () =
   await room.time.pass(20_000);
 
   expect([second, sitting()].map(({ state }) => state.getState().result?.score)).toEqual([4, 4]);
+});
+
+test('after a return to the first phone, it is the second that waits', async () => {
+  const { phone, sitting, user, attemptId } = await beginExam({ durationMin: 1 });
+  await room.time.pass(1000);
+  const second = await (await room.phoneOf(user)).desk.start(attemptId);
+  await room.time.pass(1000);
+  sitting().answer(mcq.id, mcq.answerKey);
+  await room.time.pass(1000);
+  phone.setConnected(false);
+  sitting().answer(short.id, 'Hz');
+  await room.time.pass(2 * MINUTE_MS);
+
+  phone.setConnected(true);
+  await room.time.pass(20_000);
+
+  expect([second, sitting()].map(({ state }) => state.getState().result?.score)).toEqual([8, 8]);
 });
 
 test('once every section has closed, a second phone cannot start and so hand in unasked', async () => {

@@ -25,7 +25,7 @@ export class Phone {
   clockError = 0;
   /** Asked before and after everything that the app awaits. */
   shouldDie = () => false;
-  private readonly keystore = memoryKeystore();
+  readonly keystore = memoryKeystore();
   private process = { ...newProcess(), alive: false };
   private connected = true;
   private sleptMs = 0;

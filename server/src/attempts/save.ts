@@ -1,6 +1,5 @@
 import type { ReplyOf, routes } from '../../../core/contract';
 import { takeIn } from '../../../core/rules/intake';
-import { scoreAttempt } from '../results/scoring';
 import { inTransaction } from '../services';
 import { requireLiveSession } from '../sessions/authenticate';
 import type { Call } from '../transport/handler';
@@ -12,6 +11,16 @@ type SaveCall = Call<typeof routes.saveResponses>;
 type Saved = ReplyOf<typeof routes.saveResponses>;
 
 export async function saveResponses(call: SaveCall): Promise<Saved> {
+  const saved = await save(call);
+  if (!call.body.heldIds) {
+    return saved;
+  }
+  const held = new Set(call.body.heldIds);
+  const newest = await loadNewestRevisions(call, call.params.attemptId);
+  return { ...saved, missing: newest.filter(({ id }) => !held.has(id)) };
+}
+
+async function save(call: SaveCall): Promise<Saved> {
   const { admissions, papers, routineSaves, db, caller, params, body, now } = call;
   const { deviceId } = body;
   const { testId, ...times } = await admissions.require(call, params.attemptId, deviceId);
@@ -24,10 +33,7 @@ export async function saveResponses(call: SaveCall): Promise<Saved> {
     receivedAt: now,
   });
 
-  const isRoutine =
-    body.responses.length > 0 &&
-    !aheadOfSchedule &&
-    accepted.every(({ arrival }) => arrival === 'on_time');
+  const isRoutine = !aheadOfSchedule && accepted.every(({ arrival }) => arrival === 'on_time');
   const save = {
     ...params,
     sessionId: caller.sessionId,
@@ -45,16 +51,5 @@ async function saveUnderLock(call: SaveCall): Promise<Saved> {
   const attempt = await lockAttempt(call, call.params.attemptId);
   const receipts = await receiveRevisions(call, attempt, call.body);
   await updateAttempt(call, attempt, { lastContactAt: new Date(call.now) });
-  if (attempt.state !== 'in_progress') {
-    await scoreAttempt(call, attempt);
-  }
-  const saved = { receipts, handedIn: attempt.handedInAt !== null };
-  if (call.body.responses.length > 0) {
-    return saved;
-  }
-  const newest = await loadNewestRevisions(call, attempt.id);
-  return {
-    ...saved,
-    fromElsewhere: newest.filter(({ deviceId }) => deviceId !== call.body.deviceId),
-  };
+  return { receipts, handedIn: attempt.handedInAt !== null };
 }

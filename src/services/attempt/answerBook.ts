@@ -16,7 +16,7 @@ type Change = Partial<Pick<Revision, 'value' | 'updatedAt' | 'markedForReview'>>
 export class AnswerBook {
   readonly attempt: Attempt;
   readonly state: StoreApi<SittingState>;
-  /** The app has been away, so its clock and its answers may be out of date. */
+  /** The app has been away or offline, so its clock and its answers may be out of date. */
   mayBeStale = false;
   private readonly writes: WriteBuffer;
   private readonly timeSpentMs: Record<string, number>;
@@ -94,7 +94,7 @@ export class AnswerBook {
     this.setAnswers(settled);
   }
 
-  /** Takes over what the candidate has since answered on another device. */
+  /** Takes over what was answered on another device, or never reached this one's storage. */
   adopt(revisions: Revision[]): void {
     const { answers } = this.state.getState();
     this.setAnswers(

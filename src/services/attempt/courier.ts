@@ -81,6 +81,7 @@ export class Courier {
       state.setState({ offline: false, refusal: null });
     } catch (error) {
       this.failures += 1;
+      this.book.mayBeStale = true;
       this.dueAt = Infinity;
       const offline = mayPass(error);
       state.setState({ offline, refusal: offline ? null : describeFailure(error) });

@@ -11,7 +11,7 @@ const BATCH_BYTES = 128 * 1024;
 /** What an answer book owes the server, one call at a time. */
 export class Deliveries {
   constructor(
-    private readonly dependencies: Pick<EngineDependencies, 'api' | 'deviceId'>,
+    private readonly dependencies: Pick<EngineDependencies, 'api' | 'clock' | 'deviceId'>,
     private readonly book: AnswerBook,
   ) {}
 
@@ -37,14 +37,17 @@ export class Deliveries {
   private async saveAnswers(responses: Revision[]): Promise<void> {
     const { api, deviceId } = this.dependencies;
     const { attemptId, deadline } = this.book.attempt;
+    const heldIds = this.book.mayBeStale
+      ? Object.values(this.book.state.getState().answers).map(({ revision }) => revision.id)
+      : undefined;
     const reply = await api.call(routes.saveResponses, {
       attemptId,
-      body: { deviceId, responses },
+      body: { deviceId, responses, heldIds },
     });
     this.book.acknowledge(reply.receipts);
-    if (responses.length === 0) {
+    if (heldIds) {
       this.book.mayBeStale = false;
-      this.book.adopt(reply.fromElsewhere ?? []);
+      this.book.adopt(reply.missing ?? []);
     }
     if (reply.handedIn && !this.book.state.getState().handIn) {
       // Another phone or the admin has handed in. Doing so again only fetches the result.
@@ -63,7 +66,7 @@ export class Deliveries {
   }
 
   private async handIn(handIn: HandIn, responses: Revision[], logs: LogEntry[]): Promise<void> {
-    const { api, deviceId } = this.dependencies;
+    const { api, clock, deviceId } = this.dependencies;
     const body = { ...handIn, deviceId, responses, logs, timeSpentSec: this.book.timeSpentSec() };
     const { receipts, result } = await api.call(routes.submit, {
       attemptId: this.book.attempt.attemptId,
@@ -71,12 +74,17 @@ export class Deliveries {
     });
     this.book.acknowledge(receipts);
     this.book.forgetLogs(logs);
-    if (result) {
-      await this.book.close(result);
-    } else {
+    if (!result) {
       // This device's clock ran ahead, and the reply has just put it right.
       this.book.setHandIn(null);
+      return;
     }
+    // This reply can be the first to show that the clock was wrong.
+    if (clock.takeJump()) {
+      this.book.log('clock_jump');
+      await this.saveLogs(this.book.unsentLogs.slice(-1));
+    }
+    await this.book.close(result);
   }
 }
 

@@ -1,6 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AnswerValue, Paper } from '../../../core/contract';
+import { cutToLimit } from '../../../core/rules/answers';
 import { phaseAt, scheduleOf } from '../../../core/rules/schedule';
 import type { Phase, PlacedQuestion, Schedule } from '../../../core/rules/schedule';
 import type { Unsubscribe } from '../ports';
@@ -55,7 +56,7 @@ export class Sitting {
     if (placed && this.isEditable(questionId)) {
       // A keystroke that beats a delayed tick must not date the whole answer past the close.
       const updatedAt = Math.min(this.dependencies.clock.now(), placed.span.closesAt);
-      this.book.revise(questionId, { value, updatedAt });
+      this.book.revise(questionId, { value: cutToLimit(placed.question, value), updatedAt });
       const isTyped = 'maxChars' in placed.question || 'blanks' in placed.question;
       this.courier.sendWithin(isTyped ? GATHER_MS : PAINT_FIRST_MS);
     }
@@ -221,6 +222,7 @@ export class Sitting {
   }
 
   private onNetwork(connected: boolean): void {
+    this.book.mayBeStale ||= !connected;
     this.book.state.setState({ offline: !connected });
   }
 }
