@@ -15,6 +15,7 @@ export interface AttemptTimes {
 
 export interface SectionSpan extends Span {
   sectionId: string;
+  name: string;
   timed: boolean;
 }
 
@@ -73,7 +74,13 @@ export function scheduleOf(
   const questions = new Map<string, PlacedQuestion>();
   let nextTurn = startedAt;
   const sections = paper.sections.map(section => {
-    let span = { sectionId: section.id, timed: false, opensAt: startedAt, closesAt: deadline };
+    let span = {
+      sectionId: section.id,
+      name: section.name,
+      timed: false,
+      opensAt: startedAt,
+      closesAt: deadline,
+    };
     if (paper.kind === 'sectional' && section.timeLimitMin !== null) {
       const closesAt = Math.min(nextTurn + section.timeLimitMin * MINUTE_MS, deadline);
       span = { ...span, timed: true, opensAt: nextTurn, closesAt };

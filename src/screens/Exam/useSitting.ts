@@ -10,10 +10,12 @@ export function useCurrentQuestion(sitting: Sitting): PlacedQuestion {
   return useStore(sitting.state, () => sitting.current);
 }
 
-/** The name of the next section that has yet to open. */
-export function useUpcomingSection({ state, paper }: Sitting): string | undefined {
-  return useStore(
-    state,
-    ({ sectionPhases }) => paper.sections.find(({ id }) => sectionPhases[id] === 'upcoming')?.name,
-  );
+/** The name of the next section to open. The deadline can leave one no turn at all. */
+export function useUpcomingSection({ state, schedule }: Sitting): string | undefined {
+  return useStore(state, ({ sectionPhases }) =>
+    schedule.sections.find(
+      ({ sectionId, opensAt }) =>
+        sectionPhases[sectionId] === 'upcoming' && opensAt < schedule.endsAt,
+    ),
+  )?.name;
 }

@@ -68,6 +68,10 @@ export const examTours: Tours = {
     await skipTime(page, world, 12 * MINUTE_MS);
     await page.getByRole('radio', { name: 'يكتب' }).waitFor();
     await skipTime(page, world, 5000);
+    await button(page, 'Previous').click();
+    await scene('Exam closed section');
+
+    await button(page, 'Next').click();
     await page.evaluate(() => {
       Storage.prototype.setItem = () => {
         throw new Error('Disk full');

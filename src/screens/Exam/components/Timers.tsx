@@ -3,6 +3,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement, ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { MINUTE_MS } from '../../../../core/rules/limits';
+import type { SectionSpan } from '../../../../core/rules/schedule';
 import { formatCountdown } from '../../../../core/text/time';
 import { Icon } from '../../../components/atoms/Icon';
 import { Row } from '../../../components/atoms/Row';
@@ -31,29 +32,31 @@ export function TestTimer({ sitting: { schedule } }: SittingProps): ReactElement
   );
 }
 
+/** Follows the section whose time is running, whichever one is being read. */
 export function SectionTimer({ sitting }: SittingProps): ReactNode {
-  const { timed, closesAt } = useStore(sitting.state, () => sitting.current.span);
+  const running = useStore(sitting.state, ({ sectionPhases }) =>
+    sitting.schedule.sections.find(
+      ({ timed, sectionId }) => timed && sectionPhases[sectionId] === 'open',
+    ),
+  );
+  return running && <SectionStrip sitting={sitting} span={running} />;
+}
+
+function SectionStrip({ sitting, span }: SittingProps & { span: SectionSpan }): ReactElement {
   const styles = useStyles();
+  const inView = useStore(sitting.state, () => sitting.current.span === span);
   const upcoming = useUpcomingSection(sitting);
-  const closed = useServerTime(now => now >= closesAt);
-  const nearlyOver = useServerTime(now => closesAt - now <= MINUTE_MS / 2);
+  const nearlyOver = useServerTime(now => span.closesAt - now <= MINUTE_MS / 2);
   const color = nearlyOver ? 'warning' : 'info';
   return (
-    timed && (
-      <Row style={[styles.strip, nearlyOver && styles.warning]}>
-        <Icon icon={Hourglass} size={14} color={color} />
-        <Text variant="captionStrong" color={color} tabular style={styles.message}>
-          {closed ? (
-            'This section has closed'
-          ) : (
-            <>
-              This section closes in <TimeLeft until={closesAt} />
-              {upcoming !== undefined && ', then the next opens'}
-            </>
-          )}
-        </Text>
-      </Row>
-    )
+    <Row style={[styles.strip, nearlyOver && styles.warning]}>
+      <Icon icon={Hourglass} size={14} color={color} />
+      <Text variant="captionStrong" color={color} tabular style={styles.message}>
+        {inView ? 'This section' : `The section “${span.name}”`} closes in{' '}
+        <TimeLeft until={span.closesAt} />
+        {inView && upcoming !== undefined && ', then the next opens'}
+      </Text>
+    </Row>
   );
 }
 
