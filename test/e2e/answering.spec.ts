@@ -1,4 +1,5 @@
 import type { Locator } from '@playwright/test';
+import { MINUTE_MS } from '../../core/rules/limits';
 import { drag, mcq, section } from '../../dev/seed/questions';
 import { attemptRecord } from '../support/attemptRecord';
 import { sampleExam } from '../support/sampleExam';
@@ -80,11 +81,32 @@ test('tokens can be dragged in, swapped and taken out, by finger and by mouse', 
   await expect(button(page, 'A bent straw: Drop here')).toBeVisible();
 });
 
+const squares = Object.fromEntries(
+  Array.from({ length: 14 }, (_, index) => [`${index + 2} squared`, String((index + 2) ** 2)]),
+);
+const tallerThanTheScreen = { sections: [section('Squares', [drag('Match them.', squares)])] };
+
+test('a flick that starts on a placed token scrolls, and leaves it in place', async ({
+  page,
+  world,
+}) => {
+  await sitNewTest(page, world, tallerThanTheScreen);
+  await button(page, '36').click();
+  await button(page, '6 squared: Drop here').click();
+  const heading = page.getByRole('heading', { name: 'Question 1' });
+  await heading.scrollIntoViewIfNeeded();
+  // So that the touch is brief however busy the machine is.
+  await page.clock.setFixedTime(Date.now());
+
+  const finger = await touchAndHold(page, button(page, '6 squared: 36'));
+  await finger.flickTo(button(page, '2 squared: Drop here'));
+
+  await expect(heading).not.toBeInViewport();
+  await expect(button(page, '6 squared: 36')).toBeVisible();
+});
+
 test('a token held at the edge scrolls to a slot that was out of view', async ({ page, world }) => {
-  const squares = Object.fromEntries(
-    Array.from({ length: 14 }, (_, index) => [`${index + 2} squared`, String((index + 2) ** 2)]),
-  );
-  await sitNewTest(page, world, { sections: [section('Squares', [drag('Match them.', squares)])] });
+  await sitNewTest(page, world, tallerThanTheScreen);
 
   const finger = await touchAndHold(page, button(page, '4'));
   await expect(button(page, '2 squared: Drop here')).not.toBeInViewport();
@@ -104,7 +126,7 @@ test('writing stops at the limit, and clearing it can be undone', async ({ page,
   await expect(page.getByText('10 / 10 characters')).toBeVisible();
 
   await button(page, 'Clear answer').click();
-  await expect(page.getByText('0/1 answered')).toBeVisible();
+  await expect(page.getByText('0/2 answered')).toBeVisible();
   await button(page, 'Next').click();
   await expect(button(page, 'Undo clear')).toBeHidden();
   await button(page, 'Previous').click();
@@ -135,4 +157,24 @@ test('a long paper’s palette reaches the last question, and opens there again'
   await button(page, /All questions$/).click();
 
   await expect(button(page, 'Question 300, unanswered, current')).toBeInViewport();
+});
+
+test('a timed section counts down in view of every other, and none is promised that cannot open', async ({
+  page,
+  world,
+}) => {
+  await sitNewTest(page, world, {
+    kind: 'sectional',
+    windowEnd: world.clock.now() + 9 * MINUTE_MS,
+    sections: [
+      section('Reading', [questions.mcq]),
+      section('Units', [questions.short], 10),
+      section('Laws', [questions.fill], 10),
+    ],
+  });
+  await expect(page.getByText(/^The section “Units” closes in 0\d:\d\d$/)).toBeVisible();
+
+  await button(page, 'Next').click();
+
+  await expect(page.getByText(/^This section closes in 0\d:\d\d$/)).toBeVisible();
 });

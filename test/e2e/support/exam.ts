@@ -52,11 +52,11 @@ export async function touchAndHold(page: Page, target: Locator) {
       await session.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: [finger] });
     }
   }
-  return {
-    moveTo,
-    async dropOn(destination: Locator) {
-      await moveTo(destination);
-      await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
-    },
-  };
+  async function flickTo(destination: Locator) {
+    await moveTo(destination);
+    await session.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+  }
+  const dropOn = (destination: Locator) =>
+    page.waitForTimeout(300).then(() => flickTo(destination));
+  return { moveTo, flickTo, dropOn };
 }

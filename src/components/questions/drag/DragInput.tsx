@@ -40,7 +40,7 @@ export function DragInput({
     }
   }
 
-  const shared = { board, disabled: readOnly, onDrop: drop };
+  const shared = { board, disabled: readOnly, onDrop: drop, onFlick: scroller.scrollBy };
   const { ghost, translation } = board;
 
   return (

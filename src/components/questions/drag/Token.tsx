@@ -1,9 +1,12 @@
 import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
+import { GestureDetector, PointerType, usePanGesture } from 'react-native-gesture-handler';
 import { Touchable } from '../../atoms/Touchable';
 import { EMPTY_SLOT, TokenFace, type TokenFaceProps } from './TokenFace';
 import type { DragBoard, Finger } from './useDragBoard';
+
+/** A finger that is gone this soon was scrolling, and must not change an answer unnoticed. */
+const FLICK_MS = 250;
 
 interface TokenProps extends Pick<TokenFaceProps, 'selected' | 'inviting'> {
   /** None for an empty slot, which is the same control so that it keeps the focus when filled. */
@@ -13,6 +16,7 @@ interface TokenProps extends Pick<TokenFaceProps, 'selected' | 'inviting'> {
   board: DragBoard;
   onPress(): void;
   onDrop(tokenId: string, slotId: string | undefined): void;
+  onFlick(scrollDistance: number): void;
 }
 
 export function Token({
@@ -22,15 +26,16 @@ export function Token({
   board,
   onPress,
   onDrop,
+  onFlick,
   ...face
 }: TokenProps): ReactElement {
   const frame = useRef<View>(null);
-  const touch = useRef<{ origin: Finger; dragged: boolean }>(null);
+  const touch = useRef<{ origin: Finger; beganAt: number; dragged: boolean }>(null);
   const pan = usePanGesture({
     enabled: Boolean(token) && !disabled,
     minDistance: 6,
     onBegin({ absoluteX, absoluteY }) {
-      touch.current = { origin: { absoluteX, absoluteY }, dragged: false };
+      touch.current = { origin: { absoluteX, absoluteY }, beganAt: Date.now(), dragged: false };
     },
     onActivate() {
       if (token && touch.current) {
@@ -41,7 +46,10 @@ export function Token({
     onUpdate: board.move,
     onDeactivate(event) {
       const slotId = board.release(event);
-      if (token && !event.canceled) {
+      const heldMs = Date.now() - (touch.current?.beganAt ?? 0);
+      if (event.pointerType !== PointerType.MOUSE && heldMs < FLICK_MS) {
+        onFlick(-event.translationY);
+      } else if (token && !event.canceled) {
         onDrop(token.id, slotId);
       }
       // Letting go of a mouse button can also click, straight after this.
