@@ -1,7 +1,8 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { PixelRatio } from 'react-native';
 import { useStore } from 'zustand';
 import { Button } from '../../../components/atoms/Button';
 import { Icon } from '../../../components/atoms/Icon';
@@ -10,6 +11,9 @@ import { Text } from '../../../components/atoms/Text';
 import { Touchable } from '../../../components/atoms/Touchable';
 import { radii, spacing, themedStyles, touchTarget } from '../../../theme';
 import type { SittingProps } from '../useSitting';
+
+/** With less room than this, as large text leaves, the flag stands alone. */
+const LABELLED_MARK_WIDTH = 90;
 
 export function QuestionControls({
   sitting,
@@ -45,18 +49,25 @@ function ReviewMark({ sitting }: SittingProps): ReactElement {
     sitting.state,
     ({ answers }) => answers[sitting.current.question.id]?.revision.markedForReview ?? false,
   );
+  const [labelled, setLabelled] = useState(true);
   const color = marked ? 'onMarked' : 'markedEdge';
   return (
     <Touchable
       role="switch"
+      aria-label="Mark for review"
       aria-checked={marked}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setLabelled(layout.width >= LABELLED_MARK_WIDTH * PixelRatio.getFontScale())
+      }
       onPress={() => sitting.setMarkedForReview(sitting.current.question.id, !marked)}
       style={[styles.mark, marked && styles.marked]}
     >
-      <Icon icon={Flag} size={16} color={color} />
-      <Text variant="captionStrong" color={color} style={styles.markLabel}>
-        Mark for review
-      </Text>
+      <Icon icon={Flag} size={labelled ? 16 : 28} color={color} />
+      {labelled && (
+        <Text variant="captionStrong" color={color} style={styles.markLabel}>
+          Mark for review
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -66,7 +77,7 @@ const useStyles = themedStyles(({ colors }) => ({
   step: { gap: 2, paddingHorizontal: 12 },
   mark: {
     flexGrow: 1,
-    flexBasis: 80,
+    flexBasis: touchTarget,
     maxWidth: 180,
     minHeight: touchTarget,
     flexDirection: 'row',
