@@ -63,10 +63,9 @@ test('tokens can be dragged in, swapped and taken out, by finger and by mouse', 
   world,
 }) => {
   await sitNewTest(page, world, { sections: [section('Optics', [questions.drag])] });
-  const dragOnto = async (name: string, destination: Locator) =>
-    (await touchAndHold(page, button(page, name))).dropOn(destination);
+  const touch = (name: string) => touchAndHold(page, button(page, name));
 
-  await dragOnto('Refraction', button(page, 'A rainbow: Drop here'));
+  await (await touch('Refraction')).flickTo(button(page, 'A rainbow: Drop here'));
   await button(page, 'Dispersion').dragTo(button(page, 'A bent straw: Drop here'), {
     steps: 5,
     force: true,
@@ -75,7 +74,9 @@ test('tokens can be dragged in, swapped and taken out, by finger and by mouse', 
     steps: 5,
     force: true,
   });
-  await dragOnto('A bent straw: Refraction', page.getByRole('group', { name: 'Tokens' }));
+  await (
+    await touch('A bent straw: Refraction')
+  ).dropOn(page.getByRole('group', { name: 'Tokens' }));
 
   await expect(button(page, 'A rainbow: Dispersion')).toBeVisible();
   await expect(button(page, 'A bent straw: Drop here')).toBeVisible();

@@ -40,7 +40,17 @@ export function DragInput({
     }
   }
 
-  const shared = { board, disabled: readOnly, onDrop: drop, onFlick: scroller.scrollBy };
+  /** A flick is too quick to notice, so it never undoes what has been placed. */
+  function release(tokenId: string, slotId: string | undefined, flickedBy?: number): void {
+    const disturbs = slotOf(placements, tokenId) ?? placements[slotId ?? ''];
+    if (flickedBy !== undefined && disturbs) {
+      scroller.scrollBy(-flickedBy);
+    } else {
+      drop(tokenId, slotId);
+    }
+  }
+
+  const shared = { board, disabled: readOnly, onRelease: release };
   const { ghost, translation } = board;
 
   return (

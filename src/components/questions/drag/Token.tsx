@@ -5,7 +5,7 @@ import { Touchable } from '../../atoms/Touchable';
 import { EMPTY_SLOT, TokenFace, type TokenFaceProps } from './TokenFace';
 import type { DragBoard, Finger } from './useDragBoard';
 
-/** A finger that is gone this soon was scrolling, and must not change an answer unnoticed. */
+/** A finger that is gone this soon may only have meant to scroll. */
 const FLICK_MS = 250;
 
 interface TokenProps extends Pick<TokenFaceProps, 'selected' | 'inviting'> {
@@ -15,8 +15,7 @@ interface TokenProps extends Pick<TokenFaceProps, 'selected' | 'inviting'> {
   disabled?: boolean;
   board: DragBoard;
   onPress(): void;
-  onDrop(tokenId: string, slotId: string | undefined): void;
-  onFlick(scrollDistance: number): void;
+  onRelease(tokenId: string, slotId: string | undefined, flickedBy: number | undefined): void;
 }
 
 export function Token({
@@ -25,8 +24,7 @@ export function Token({
   disabled,
   board,
   onPress,
-  onDrop,
-  onFlick,
+  onRelease,
   ...face
 }: TokenProps): ReactElement {
   const frame = useRef<View>(null);
@@ -47,10 +45,9 @@ export function Token({
     onDeactivate(event) {
       const slotId = board.release(event);
       const heldMs = Date.now() - (touch.current?.beganAt ?? 0);
-      if (event.pointerType !== PointerType.MOUSE && heldMs < FLICK_MS) {
-        onFlick(-event.translationY);
-      } else if (token && !event.canceled) {
-        onDrop(token.id, slotId);
+      const flicked = event.pointerType !== PointerType.MOUSE && heldMs < FLICK_MS;
+      if (token && !event.canceled) {
+        onRelease(token.id, slotId, flicked ? event.translationY : undefined);
       }
       // Letting go of a mouse button can also click, straight after this.
       setTimeout(() => (touch.current = null));
