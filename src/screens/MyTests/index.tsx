@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { useStore } from 'zustand';
 import { GroupLabel } from '../../components/atoms/GroupLabel';
 import { EmptyState } from '../../components/molecules/EmptyState';
 import { Fetched } from '../../components/organisms/Fetched';
 import { HomeScreen } from '../../components/templates/HomeScreen';
-import { useUser } from '../../hooks/useUser';
+import { useExamDesk, useUser } from '../../hooks/useUser';
 import { CompletedCard } from './components/CompletedCard';
 import { ConfirmAddressCard } from './components/ConfirmAddressCard';
 import { OpenCard } from './components/OpenCard';
@@ -13,14 +14,13 @@ import { SittingCard } from './components/SittingCard';
 import { UpcomingCard } from './components/UpcomingCard';
 import { useMyTests } from './useMyTests';
 
-/** An exam that resumes on top of this screen does not wait for it to be drawn. */
+/** Draws nothing beneath a running exam, which its cards and countdowns would only slow. */
 export function MyTestsScreen(): ReactNode {
   const isFocused = useIsFocused();
-  const [wasShown, setWasShown] = useState(isFocused);
-  if (isFocused && !wasShown) {
-    setWasShown(true);
-  }
-  return wasShown && <MyTests />;
+  const answering = useStore(useExamDesk().state, ({ stages }) =>
+    Object.values(stages).includes('answering'),
+  );
+  return (isFocused || !answering) && <MyTests />;
 }
 
 function MyTests(): ReactElement {
