@@ -107,6 +107,6 @@ export function answeringEndsAt(test: OutlinedTest, startedAt: number): number {
 }
 
 /** The duration, or less where the sections' own timers add up to less. */
-export function fullTimeMin(test: OutlinedTest): number {
+export function fullTimeMin(test: Omit<OutlinedTest, 'windowEnd'>): number {
   return answeringEndsAt({ ...test, windowEnd: Infinity }, 0) / MINUTE_MS;
 }

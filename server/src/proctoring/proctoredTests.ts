@@ -1,4 +1,5 @@
 import type { ProctoredTest } from '../../../core/contract';
+import { fullTimeMin } from '../../../core/rules/schedule';
 import { SETTINGS_COLUMNS, settingsOf } from '../authoring/testColumns';
 import type { SignedInContext } from '../transport/handler';
 
@@ -11,7 +12,7 @@ export async function proctoredTests({
   const rows = await db
     .selectFrom('tests')
     .leftJoin('attempts', 'attempts.testId', 'tests.id')
-    .select(['tests.id', ...SETTINGS_COLUMNS])
+    .select(['tests.id', 'tests.outline', ...SETTINGS_COLUMNS])
     .select(({ fn }) => fn.count<number>('attempts.id').as('candidateCount'))
     .where('tests.institutionId', '=', caller.institutionId)
     .where('tests.published', '=', true)
@@ -20,5 +21,10 @@ export async function proctoredTests({
     .groupBy('tests.id')
     .orderBy('tests.windowStart')
     .execute();
-  return rows.map(row => ({ ...settingsOf(row), id: row.id, candidateCount: row.candidateCount }));
+  return rows.map(row => ({
+    ...settingsOf(row),
+    id: row.id,
+    durationMin: fullTimeMin(row),
+    candidateCount: row.candidateCount,
+  }));
 }
