@@ -62,7 +62,6 @@ const plainActionSchema = z.enum([
   'confirm_email',
   'count_late',
   'discount_late',
-  'count_after_hand_in',
   'discount_after_hand_in',
   'hand_in',
 ]);
@@ -70,6 +69,8 @@ const actionRequestSchema = z.discriminatedUnion('action', [
   z.object({ action: plainActionSchema }),
   /** Names the capture that the admin looked at. */
   z.object({ action: z.literal('admit_face'), captureId: z.int() }),
+  /** Likewise, so that no answer slips in between the look and the decision. */
+  z.object({ action: z.literal('count_after_hand_in'), lastArrivedAt: instantSchema }),
 ]);
 export type ActionRequest = z.infer<typeof actionRequestSchema>;
 export type AdminAction = ActionRequest['action'];
@@ -80,6 +81,7 @@ const latecomersSchema = z.object({
   questionNumbers: z.array(z.int()),
   /** From the section's close, or from the hand-in, to the last of them. */
   delayMs: z.number(),
+  lastArrivedAt: instantSchema,
   counted: z.boolean(),
   scoreWith: z.number(),
   scoreWithout: z.number(),

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { routes } from '../../../core/contract';
+import type { CandidateRecord } from '../../../core/contract';
 import { MINUTE_MS } from '../../../core/rules/limits';
 import { section } from '../../../dev/seed/questions';
 import { profilePhoto } from '../../../test/support/faces';
@@ -134,6 +135,9 @@ it('shows the score with and without late answers, and follows the decision', as
   expect((await asha.result()).score).toBe(6);
 });
 
+const countingAllOf = ({ latecomers: [{ lastArrivedAt }] }: CandidateRecord) =>
+  ({ action: 'count_after_hand_in', lastArrivedAt }) as const;
+
 it('counts answers after the hand-in only when told', async () => {
   const asha = await (await openHall(world)).finish('Asha', { short: 'kg' });
   await asha.save({ short: 'Hz', fill: ['mass', ''] });
@@ -143,7 +147,7 @@ it('counts answers after the hand-in only when told', async () => {
     latecomers: [{ arrival: 'after_hand_in', counted: false, scoreWith: 6, scoreWithout: 0 }],
   });
 
-  await asha.receive({ action: 'count_after_hand_in' });
+  await asha.receive(countingAllOf(await asha.record()));
   expect(await asha.record()).toMatchObject({ score: 6, answered: 2, needs: [] });
   await asha.receive({ action: 'discount_after_hand_in' });
   expect(await asha.record()).toMatchObject({ score: 0, answered: 1, needs: [] });
@@ -154,7 +158,7 @@ it.each(['save', 'submit'] as const)(
   async send => {
     const asha = await (await openHall(world)).finish('Asha', { short: 'kg' });
     await asha.save({ short: 'Hz' });
-    await asha.receive({ action: 'count_after_hand_in' });
+    await asha.receive(countingAllOf(await asha.record()));
     await asha[send]({});
     expect((await asha.result()).score).toBe(4);
 
@@ -167,6 +171,17 @@ it.each(['save', 'submit'] as const)(
     });
   },
 );
+
+it('counts no answer that came while the admin was deciding', async () => {
+  const asha = await (await openHall(world)).finish('Asha', {});
+  await asha.save({ short: 'kg' });
+  const seen = await asha.record();
+  world.clock.advance(1000);
+  await asha.save({ short: 'Hz' });
+
+  await expect(asha.receive(countingAllOf(seen))).rejects.toThrow('More answers have just arrived');
+  expect((await asha.result()).score).toBe(0);
+});
 
 it('hands in for a dead phone, but only after the deadline', async () => {
   const asha = await (await openHall(world)).seat('Asha');

@@ -5,6 +5,7 @@ import type { CountingPolicy } from '../../../core/rules/revisions';
 import { lockAttempt, timesOf, updateAttempt } from '../attempts/attempts';
 import type { Attempt } from '../attempts/attempts';
 import { handIn } from '../attempts/handIn';
+import { loadRevisions } from '../attempts/responses';
 import { passCheck } from '../proctoring/checks';
 import { scoreAttempt } from '../results/scoring';
 import type { Context } from '../services';
@@ -45,7 +46,7 @@ function carryOut(call: ActionCall, attempt: Attempt): Promise<unknown> {
     case 'discount_late':
       return decideCounting(call, attempt, { countLate: false });
     case 'count_after_hand_in':
-      return decideCounting(call, attempt, { countAfterHandIn: true });
+      return countAfterHandIn(call, attempt, call.body.lastArrivedAt);
     case 'discount_after_hand_in':
       return decideCounting(call, attempt, { countAfterHandIn: false });
     case 'hand_in':
@@ -74,6 +75,25 @@ async function confirmEmail({ db, now }: Context, { userId }: Attempt): Promise<
     .executeTakeFirstOrThrow(
       () => new ApiError('conflict', 'Nobody has registered with this address yet.'),
     );
+}
+
+async function countAfterHandIn(
+  context: Context,
+  attempt: Attempt,
+  seenUpTo: number,
+): Promise<void> {
+  const revisions = await loadRevisions(context, attempt.id);
+  if (
+    revisions.some(
+      ({ arrival, receivedAt }) => arrival === 'after_hand_in' && receivedAt > seenUpTo,
+    )
+  ) {
+    throw new ApiError(
+      'conflict',
+      'More answers have just arrived. Look at them before you decide.',
+    );
+  }
+  await decideCounting(context, attempt, { countAfterHandIn: true });
 }
 
 async function decideCounting(

@@ -77,6 +77,7 @@ async function weighLatecomers(
     arrival,
     questionNumbers: [...new Set(placed.map(({ number }) => number))],
     delayMs: Math.max(...placed.map(({ delayMs }) => delayMs)),
+    lastArrivedAt: Math.max(...arrivals.map(({ receivedAt }) => receivedAt)),
     counted: attempt[decision],
     scoreWith: await scoreUnder(context, attempt, { ...attempt, [decision]: true }),
     scoreWithout: await scoreUnder(context, attempt, { ...attempt, [decision]: false }),

@@ -43,7 +43,7 @@ export function LatecomersCard({ record, latecomers }: LatecomersCardProps): Rea
           {(undecided || !counted) && (
             <ActionButton
               attemptId={attemptId}
-              request={{ action: `count_${arrival}` }}
+              request={{ action: `count_${arrival}`, lastArrivedAt: latecomers.lastArrivedAt }}
               label="Count them"
               variant="outlined"
             />
