@@ -23,16 +23,6 @@ export function isAttempted(value: AnswerValue): boolean {
   return parts.some(part => /\S/.test(part));
 }
 
-/** Dictation or a paste can get past a field's own limit, and would then be refused whole. */
-export function cutToLimit(question: Question, value: AnswerValue): AnswerValue {
-  if ('maxChars' in question && typeof value === 'string') {
-    return value.slice(0, question.maxChars);
-  }
-  return question.type === 'fill' && Array.isArray(value)
-    ? value.map(text => text.slice(0, MAX_CHARS.blank))
-    : value;
-}
-
 export function fitsQuestion(question: Question, value: AnswerValue): boolean {
   if (value === null) {
     return true;

@@ -17,8 +17,11 @@ export class SessionKeeper {
   }
 
   async restore(): Promise<void> {
-    // Android can lose the entry's key. Signing in replaces it, and frees the answers waiting here.
-    const stored = await this.keystore.read().catch(() => null);
+    // A second failure means that Android has lost the entry's key. Signing in replaces the entry.
+    const stored = await this.keystore
+      .read()
+      .catch(() => this.keystore.read())
+      .catch(() => null);
     this.state.setState({ session: stored ? (JSON.parse(stored) as Session) : null });
   }
 

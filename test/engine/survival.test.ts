@@ -212,6 +212,24 @@ test('a restart brings back an answer that reached the server but never the disk
   expect(sitting().state.getState().answers[short.id].revision.value).toBe('Hertz');
 });
 
+test('an edit outranks such an answer, even one made while the clock ran ahead', async () => {
+  const { phone, sitting, attemptId } = await beginExam();
+  phone.diskFull = true;
+  phone.setInFront(false);
+  phone.clockError = 2 * MINUTE_MS;
+  phone.setInFront(true);
+  sitting().answer(short.id, 'kHz');
+  await room.time.pass(5000);
+  phone.clockError = 0;
+  await phone.launch();
+  await room.time.pass(0);
+
+  sitting().answer(short.id, 'Hz');
+  await room.time.pass(5000);
+
+  expect((await room.recordOf(attemptId)).answers).toEqual({ [short.id]: 'Hz' });
+});
+
 test('text that a keyboard pushes past the limit is cut to it, and not refused whole', async () => {
   const { long, fill } = exam.questions;
   const { phone, sitting, attemptId } = await beginExam();

@@ -35,7 +35,7 @@ export async function submitAttempt(
   const carriesOn = body.auto && timeLeft > EARLY_AUTO_SUBMIT_MS;
   const closesNow = !carriesOn && !attempt.handedInAt;
   const closesInGrace = closesNow && timeLeft > -GRACE_MS;
-  // The reply will show the phone that its clock was behind, but too late for it to say so.
+  // The phone reports a slow clock too, but only if it is still running when the reply comes.
   if (closesInGrace && now - call.sentAt > LONGEST_TRANSIT_MS) {
     await raiseFlag(call, attempt.id, 'clock_jump');
   }

@@ -11,7 +11,7 @@ type SaveCall = Call<typeof routes.saveResponses>;
 type Saved = ReplyOf<typeof routes.saveResponses>;
 
 export async function saveResponses(call: SaveCall): Promise<Saved> {
-  const saved = await save(call);
+  const saved = await storeBatch(call);
   if (!call.body.heldIds) {
     return saved;
   }
@@ -20,7 +20,7 @@ export async function saveResponses(call: SaveCall): Promise<Saved> {
   return { ...saved, missing: newest.filter(({ id }) => !held.has(id)) };
 }
 
-async function save(call: SaveCall): Promise<Saved> {
+async function storeBatch(call: SaveCall): Promise<Saved> {
   const { admissions, papers, routineSaves, db, caller, params, body, now } = call;
   const { deviceId } = body;
   const { testId, ...times } = await admissions.require(call, params.attemptId, deviceId);

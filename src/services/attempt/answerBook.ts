@@ -97,6 +97,7 @@ export class AnswerBook {
   /** Takes over what was answered on another device, or never reached this one's storage. */
   adopt(revisions: Revision[]): void {
     const { answers } = this.state.getState();
+    this.counter = Math.max(this.counter, ...revisions.map(({ counter }) => counter));
     this.setAnswers(
       revisions
         .filter(

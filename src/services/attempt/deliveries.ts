@@ -28,18 +28,18 @@ export class Deliveries {
     if (handIn && batch.length === unsent.length) {
       return () => this.handIn(handIn, batch, logs);
     }
-    if (batch.length > 0 || this.book.mayBeStale) {
-      return () => this.saveAnswers(batch).then(() => this.saveLogs(logs));
+    const heldIds = this.book.mayBeStale
+      ? Object.values(state.answers).map(({ revision }) => revision.id)
+      : undefined;
+    if (batch.length > 0 || heldIds) {
+      return () => this.saveAnswers(batch, heldIds).then(() => this.saveLogs(logs));
     }
     return logs.length > 0 ? () => this.saveLogs(logs) : undefined;
   }
 
-  private async saveAnswers(responses: Revision[]): Promise<void> {
+  private async saveAnswers(responses: Revision[], heldIds?: string[]): Promise<void> {
     const { api, deviceId } = this.dependencies;
     const { attemptId, deadline } = this.book.attempt;
-    const heldIds = this.book.mayBeStale
-      ? Object.values(this.book.state.getState().answers).map(({ revision }) => revision.id)
-      : undefined;
     const reply = await api.call(routes.saveResponses, {
       attemptId,
       body: { deviceId, responses, heldIds },

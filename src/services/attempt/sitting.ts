@@ -1,7 +1,7 @@
 import type { StoreApi } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
 import type { AnswerValue, Paper } from '../../../core/contract';
-import { cutToLimit } from '../../../core/rules/answers';
+import { cutToLimit } from '../../../core/rules/cutToLimit';
 import { phaseAt, scheduleOf } from '../../../core/rules/schedule';
 import type { Phase, PlacedQuestion, Schedule } from '../../../core/rules/schedule';
 import type { Unsubscribe } from '../ports';
@@ -56,7 +56,11 @@ export class Sitting {
     if (placed && this.isEditable(questionId)) {
       // A keystroke that beats a delayed tick must not date the whole answer past the close.
       const updatedAt = Math.min(this.dependencies.clock.now(), placed.span.closesAt);
-      this.book.revise(questionId, { value: cutToLimit(placed.question, value), updatedAt });
+      const before = this.state.getState().answers[questionId]?.revision.value ?? null;
+      this.book.revise(questionId, {
+        value: cutToLimit(placed.question, value, before),
+        updatedAt,
+      });
       const isTyped = 'maxChars' in placed.question || 'blanks' in placed.question;
       this.courier.sendWithin(isTyped ? GATHER_MS : PAINT_FIRST_MS);
     }
