@@ -7,6 +7,7 @@ import { EmptyState } from '../../components/molecules/EmptyState';
 import { Fetched } from '../../components/organisms/Fetched';
 import { HomeScreen } from '../../components/templates/HomeScreen';
 import { useExamDesk, useUser } from '../../hooks/useUser';
+import { isAnyAnswering } from '../../services/attempt/selectors';
 import { CompletedCard } from './components/CompletedCard';
 import { ConfirmAddressCard } from './components/ConfirmAddressCard';
 import { OpenCard } from './components/OpenCard';
@@ -17,9 +18,7 @@ import { useMyTests } from './useMyTests';
 /** Draws nothing beneath a running exam, which its cards and countdowns would only slow. */
 export function MyTestsScreen(): ReactNode {
   const isFocused = useIsFocused();
-  const answering = useStore(useExamDesk().state, ({ stages }) =>
-    Object.values(stages).includes('answering'),
-  );
+  const answering = useStore(useExamDesk().state, ({ stages }) => isAnyAnswering(stages));
   return (isFocused || !answering) && <MyTests />;
 }
 

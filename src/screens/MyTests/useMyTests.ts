@@ -21,7 +21,7 @@ interface MyTests {
 export function useMyTests(): MyTests {
   const desk = useExamDesk();
   const stages = useStore(desk.state, state => state.stages);
-  // Under an exam this screen stays mounted, and should cost the server nothing.
+  // Beneath other screens this one stays mounted, and should cost the server nothing.
   const query = useApiQuery(
     routes.assignedTests,
     {},

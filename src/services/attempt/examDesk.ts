@@ -4,7 +4,7 @@ import type { Result, StartedAttempt } from '../../../core/contract';
 import type { Unsubscribe } from '../ports';
 import { AnswerBook } from './answerBook';
 import { Holds } from './holds';
-import { stageOf, unsentRevisions } from './selectors';
+import { isAnyAnswering, stageOf, unsentRevisions } from './selectors';
 import { Sitting } from './sitting';
 import { readSittings } from './storedSitting';
 import type { StoredSitting } from './storedSitting';
@@ -143,7 +143,7 @@ export class ExamDesk {
       ]),
     );
     this.state.setState({ stages });
-    this.holds.set(this.isOpen && Object.values(stages).includes('answering'));
+    this.holds.set(this.isOpen && isAnyAnswering(stages));
   }
 }
 

@@ -1,4 +1,4 @@
-import type { Revision } from '../../../core/contract';
+import type { AnswerValue, Revision } from '../../../core/contract';
 import { isAttempted } from '../../../core/rules/answers';
 import type { SittingStage, SittingState, Tally } from './types';
 
@@ -7,6 +7,14 @@ export function stageOf({ handIn, result }: SittingState): SittingStage {
     return 'done';
   }
   return handIn ? 'handing_in' : 'answering';
+}
+
+export function isAnyAnswering(stages: Record<string, SittingStage>): boolean {
+  return Object.values(stages).includes('answering');
+}
+
+export function answerTo({ answers }: SittingState, questionId: string): AnswerValue {
+  return answers[questionId]?.revision.value ?? null;
 }
 
 export function unsentRevisions({ answers }: SittingState): Revision[] {

@@ -7,6 +7,7 @@ import type { Phase, PlacedQuestion, Schedule } from '../../../core/rules/schedu
 import type { Unsubscribe } from '../ports';
 import type { AnswerBook } from './answerBook';
 import { Courier, GATHER_MS } from './courier';
+import { answerTo } from './selectors';
 import type { EngineDependencies, SittingState } from './types';
 
 const TICK_MS = 1000;
@@ -56,7 +57,7 @@ export class Sitting {
     if (placed && this.isEditable(questionId)) {
       // A keystroke that beats a delayed tick must not date the whole answer past the close.
       const updatedAt = Math.min(this.dependencies.clock.now(), placed.span.closesAt);
-      const before = this.state.getState().answers[questionId]?.revision.value ?? null;
+      const before = answerTo(this.state.getState(), questionId);
       this.book.revise(questionId, {
         value: cutToLimit(placed.question, value, before),
         updatedAt,

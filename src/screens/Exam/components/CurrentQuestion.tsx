@@ -4,6 +4,7 @@ import type { AnswerValue } from '../../../../core/contract';
 import { CrashBoundary } from '../../../components/organisms/CrashBoundary';
 import { AnswerArea, type AnswerAreaProps } from '../../../components/questions/AnswerArea';
 import { QuestionPage } from '../../../components/questions/QuestionPage';
+import { answerTo } from '../../../services/attempt/selectors';
 import { useCurrentQuestion, type SittingProps } from '../useSitting';
 
 export function CurrentQuestion({ sitting }: SittingProps): ReactElement {
@@ -25,7 +26,7 @@ function Answer({
   ...area
 }: SittingProps & Omit<AnswerAreaProps, 'value' | 'onChange'>): ReactElement {
   const { id } = area.question;
-  const value = useStore(sitting.state, state => state.answers[id]?.revision.value ?? null);
+  const value = useStore(sitting.state, state => answerTo(state, id));
   const answer = useCallback((changed: AnswerValue) => sitting.answer(id, changed), [sitting, id]);
   return <AnswerArea {...area} value={value} onChange={answer} />;
 }

@@ -3,6 +3,7 @@ import { useStore } from 'zustand';
 import { counted } from '../../../../core/text/words';
 import { useServices } from '../../../context/AppContext';
 import { useExamDesk } from '../../../hooks/useUser';
+import { isAnyAnswering } from '../../../services/attempt/selectors';
 import { signOut } from '../../../services/signOut';
 
 interface SigningOut {
@@ -29,8 +30,7 @@ export function useSignOut(): SigningOut {
     .filter(Boolean)
     .join(' and ');
   const warnings = [
-    Object.values(stages).includes('answering') &&
-      'You have a test in progress, and its timer keeps running.',
+    isAnyAnswering(stages) && 'You have a test in progress, and its timer keeps running.',
     unsent &&
       `This device has ${unsent} still to send. Nothing is erased, but sending stops until you sign in here again.`,
   ];
