@@ -1,4 +1,4 @@
-import { fireEvent, fireEventAsync, render, screen } from '@testing-library/react-native';
+import { fireEvent, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { webcrypto } from 'node:crypto';
 import { App } from '../App';
 import { routes } from '../core/contract';
@@ -103,20 +103,43 @@ test('every question type can be seen and the test submitted, through a 401, a 5
   expect(await see('Rank updates when the window closes')).toBeVisible();
 });
 
-test('a keystroke redraws only its field', async () => {
-  await signInWithTest({ sections: [section('Essay', [questions.long])] });
-  await press('Begin');
-  await press('Start Test');
-  const field = await screen.findByLabelText('Your answer', {}, PATIENTLY);
-  // A component that was drawn again has a new props object.
-  const textProps = () => screen.UNSAFE_getAllByType(Text).map(({ props }) => props);
-  fireEvent.changeText(field, 'A');
-  const before = textProps();
+describe('in an essay', () => {
+  beforeEach(async () => {
+    await signInWithTest({ sections: [section('Essay', [questions.long])] });
+    await press('Begin');
+    await press('Start Test');
+    await screen.findByLabelText('Your answer', {}, PATIENTLY);
+  });
 
-  fireEvent.changeText(field, 'An');
+  /** A component that was drawn again has a new props object. */
+  function watchRedraws() {
+    const textProps = () => screen.UNSAFE_getAllByType(Text).map(({ props }) => props);
+    const before = textProps();
+    return () =>
+      textProps()
+        .filter(props => !before.includes(props))
+        .map(({ children }) => children);
+  }
 
-  const redrawn = textProps().filter(props => !before.includes(props));
-  expect(redrawn.map(({ children }) => children)).toEqual(['Your answer', '2 / 5000 characters']);
+  test('a keystroke redraws only its field', () => {
+    const field = screen.getByLabelText('Your answer');
+    fireEvent.changeText(field, 'A');
+    const redrawn = watchRedraws();
+
+    fireEvent.changeText(field, 'An');
+
+    expect(redrawn()).toEqual(['Your answer', '2 / 5000 characters']);
+  });
+
+  test('a tick redraws only the timer’s digits', async () => {
+    const digits = () => screen.getByText(/^\d\d:\d\d$/).children[0].children[0];
+    const shown = digits();
+    const redrawn = watchRedraws();
+
+    await waitFor(() => expect(digits()).not.toBe(shown), PATIENTLY);
+
+    expect(redrawn()).toEqual([]);
+  });
 });
 
 test('a 401 that a refresh does not cure leads to Sign In', async () => {

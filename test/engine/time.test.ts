@@ -185,6 +185,26 @@ test.each([
   expect((await room.recordOf(attemptId)).flags).toEqual(['clock_jump']);
 });
 
+test('the server flags a slow clock by itself, when the phone never opens the reply', async () => {
+  const { phone, sitting, attemptId } = await beginExam({ durationMin: 1 });
+  phone.setConnected(false);
+  phone.kill();
+  await room.time.pass(110_000);
+  phone.clockError = -110_000;
+  await phone.launch();
+  sitting().submit();
+  await room.time.pass(0);
+  phone.http = { send: request => room.http.send(request).finally(() => phone.kill()) };
+
+  phone.setConnected(true);
+  await room.time.pass(0);
+
+  expect(await room.recordOf(attemptId)).toMatchObject({
+    state: 'submitted',
+    flags: ['clock_jump'],
+  });
+});
+
 test('a mark for review that arrives late changes no answer, and raises no flag', async () => {
   const { phone, sitting, attemptId } = await beginExam({ durationMin: 1 });
   sitting().answer(short.id, 'Hz');
