@@ -1,4 +1,12 @@
-import { fireEvent, fireEventAsync, render, screen, waitFor } from '@testing-library/react-native';
+import { timeoutManager } from '@tanstack/react-query';
+import {
+  configure,
+  fireEvent,
+  fireEventAsync,
+  render,
+  screen,
+  waitFor,
+} from '@testing-library/react-native';
 import { webcrypto } from 'node:crypto';
 import { App } from '../App';
 import { routes } from '../core/contract';
@@ -14,24 +22,21 @@ import { createClient } from './support/client';
 import { memoryKeystore, memoryStorage } from './support/memoryPorts';
 import { publishTo } from './support/publish';
 import { sampleExam } from './support/sampleExam';
+import { timersForTest } from './support/timersForTest';
 
 // React Native's own components refuse what the browser's forgive, such as text outside <Text>.
 
-const PATIENTLY = { timeout: 20_000 };
+// With a cold cache, each of them is compiled as it is first drawn, in the middle of a wait.
+jest.setTimeout(240_000);
+configure({ asyncUtilTimeout: 90_000 });
+const timers = timersForTest();
+timeoutManager.setTimeoutProvider(timers);
+
 const { questions, sections } = sampleExam();
-const see = (text: string | RegExp) => screen.findByText(text, {}, PATIENTLY);
 async function press(name: string | RegExp, role = 'button') {
-  const control = await screen.findByRole(role, { name, disabled: false }, PATIENTLY);
+  const control = await screen.findByRole(role, { name, disabled: false });
   await fireEventAsync.press(control);
 }
-
-// The query cache's timers would otherwise outlive the test.
-beforeEach(() =>
-  jest.useFakeTimers({
-    advanceTimers: true,
-    doNotFake: ['Date', 'performance', 'nextTick', 'queueMicrotask'],
-  }),
-);
 
 async function signInWithTest(settings: Partial<TestContent> = {}) {
   const api = new FakeApi();
@@ -49,7 +54,13 @@ async function signInWithTest(settings: Partial<TestContent> = {}) {
     webCrypto: webcrypto,
     keystore: memoryKeystore(),
     storage: memoryStorage(),
-    time: systemTime,
+    time: {
+      ...systemTime,
+      after(delayMs, run) {
+        const timer = timers.setTimeout(run, delayMs);
+        return () => clearTimeout(timer);
+      },
+    },
     network: silent,
     lifecycle: silent,
     wakeLock: hold,
@@ -72,10 +83,7 @@ async function signInWithTest(settings: Partial<TestContent> = {}) {
     nativeEvent: metrics,
   });
 
-  await fireEventAsync.changeText(
-    await screen.findByLabelText('E-mail address', {}, PATIENTLY),
-    email,
-  );
+  await fireEventAsync.changeText(await screen.findByLabelText('E-mail address'), email);
   await fireEventAsync.changeText(screen.getByLabelText('Password'), password);
   await press('Sign In');
   await press('Not now');
@@ -85,22 +93,23 @@ async function signInWithTest(settings: Partial<TestContent> = {}) {
 test('every question type can be seen and the test submitted, through a 401, a 500 and a slow reply', async () => {
   const api = await signInWithTest();
   api.misbehave('start', 401);
-  api.misbehave('saveResponses', 500, 'unreachable');
+  api.misbehave('saveResponses', 500, ...Array(100).fill('unreachable'));
   api.misbehave('submit', { delayMs: 200 });
   await press('Begin');
   await press('Start Test');
 
   await press('Mercury', 'radio');
-  expect(await see('Offline – answers saved on device')).toBeVisible();
+  expect(await screen.findByText('Offline – answers saved on device')).toBeVisible();
+  api.misbehave('saveResponses');
   for (const { prompt } of Object.values(questions).slice(1)) {
     await press('Next');
-    expect(await see(new RegExp(`^${prompt.slice(0, 8)}`))).toBeVisible();
+    expect(await screen.findByText(new RegExp(`^${prompt.slice(0, 8)}`))).toBeVisible();
   }
   await press('Review');
   await press('Submit test');
   await press('Submit now');
 
-  expect(await see('Rank updates when the window closes')).toBeVisible();
+  expect(await screen.findByText('Rank updates when the window closes')).toBeVisible();
 });
 
 describe('in an essay', () => {
@@ -108,7 +117,7 @@ describe('in an essay', () => {
     await signInWithTest({ sections: [section('Essay', [questions.long])] });
     await press('Begin');
     await press('Start Test');
-    await screen.findByLabelText('Your answer', {}, PATIENTLY);
+    await screen.findByLabelText('Your answer');
   });
 
   /** A component that was drawn again has a new props object. */
@@ -136,7 +145,7 @@ describe('in an essay', () => {
     const shown = digits();
     const redrawn = watchRedraws();
 
-    await waitFor(() => expect(digits()).not.toBe(shown), PATIENTLY);
+    await waitFor(() => expect(digits()).not.toBe(shown));
 
     expect(redrawn()).toEqual([]);
   });
@@ -146,17 +155,14 @@ test('a 401 that a refresh does not cure leads to Sign In', async () => {
   (await signInWithTest()).misbehave('start', 401, 401);
   await press('Begin');
   await press('Start Test');
-  expect(await see('Sign In')).toBeVisible();
+  expect(await screen.findByText('Sign In')).toBeVisible();
 });
 
 test('a 423 from the proctor call shows the locked message', async () => {
   (await signInWithTest({ proctorRequired: true })).misbehave('verifyProctor', 423);
   await press('Begin checks');
   await press(/proctor code/i);
-  await fireEventAsync.changeText(
-    await screen.findByLabelText('Proctor code', {}, PATIENTLY),
-    DEV_PROCTOR_CODE,
-  );
+  await fireEventAsync.changeText(await screen.findByLabelText('Proctor code'), DEV_PROCTOR_CODE);
   await press('Verify');
-  expect(await see(/Contact the admin/)).toBeVisible();
+  expect(await screen.findByText(/Contact the admin/)).toBeVisible();
 });
