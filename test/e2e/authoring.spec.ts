@@ -61,6 +61,16 @@ test('an admin writes all seven types, assigns, publishes, and the test locks', 
   expect(tests).toMatchObject([{ title: 'Physics', durationMin: 30, proctorRequired: true }]);
 });
 
+test('a locked test shows the time that candidates get', async ({ page, world }) => {
+  const sections = [section('Sums', [mcq('What is 7 × 8?', ['54', '*56'])], 12)];
+  await world.addTest({ kind: 'sectional', durationMin: 30, sections });
+  await openAs(page, world, await world.addUser({ role: 'admin' }));
+
+  await button(page, 'Details: Physics Midterm').click();
+
+  await expect(page.getByRole('group', { name: 'Minutes: 12' })).toBeVisible();
+});
+
 test('a window is right across the night that the clocks go forward', async ({ page, world }) => {
   const year = new Date().getFullYear() + 1;
   const sunday = 31 - new Date(Date.UTC(year, 2, 31)).getUTCDay();

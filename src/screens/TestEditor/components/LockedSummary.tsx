@@ -3,6 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Lock from 'lucide-react-native/icons/lock';
 import type { ReactElement } from 'react';
 import { outlineOf, totalsOf } from '../../../../core/rules/outline';
+import { fullTimeMin } from '../../../../core/rules/schedule';
 import { formatDateAndTime, formatZone } from '../../../../core/text/localTime';
 import { Card } from '../../../components/atoms/Card';
 import { Chip } from '../../../components/atoms/Chip';
@@ -19,7 +20,8 @@ export function LockedSummary({ draft, state }: DraftProps): ReactElement {
   const styles = useStyles();
   const { content } = state.saved;
   const { windowStart, windowEnd } = content;
-  const { questionCount, totalMarks } = totalsOf(outlineOf(content));
+  const outline = outlineOf(content);
+  const { questionCount, totalMarks } = totalsOf(outline);
   return (
     <>
       <Card>
@@ -31,7 +33,7 @@ export function LockedSummary({ draft, state }: DraftProps): ReactElement {
         </Row>
         <CheckChips test={content} />
         <StatTiles>
-          <StatTile value={content.durationMin} label="Minutes" tone="info" />
+          <StatTile value={fullTimeMin({ ...content, outline })} label="Minutes" tone="info" />
           <StatTile value={questionCount} label="Questions" tone="success" />
           <StatTile value={totalMarks} label="Marks" tone="note" />
         </StatTiles>
