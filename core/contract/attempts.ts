@@ -96,6 +96,8 @@ export type StartedAttempt = z.infer<typeof startedAttemptSchema>;
 const handInSchema = fromDeviceSchema.extend({
   /** The timer ran out; the candidate did not ask. */
   auto: z.boolean(),
+  /** The candidate has chosen not to wait for the device that was used last. */
+  otherDeviceGone: z.boolean().default(false),
   submittedAt: instantSchema,
   responses: revisionBatchSchema.default([]),
   logs: logBatchSchema.default([]),

@@ -34,14 +34,14 @@ export async function submitAttempt(
 
   const carriesOn = body.auto && timeLeft > EARLY_AUTO_SUBMIT_MS;
   const closesNow = !carriesOn && !attempt.handedInAt;
-  const closesInGrace = closesNow && timeLeft > -GRACE_MS;
+  const closesUnasked = closesNow && body.auto && !body.otherDeviceGone;
   // The phone reports a slow clock too, but only if it is still running when the reply comes.
-  if (closesInGrace && now - call.sentAt > LONGEST_TRANSIT_MS) {
+  if (closesNow && timeLeft > -GRACE_MS && now - call.sentAt > LONGEST_TRANSIT_MS) {
     await raiseFlag(call, attempt.id, 'clock_jump');
   }
   // A phone left running must not close the door on the one that the candidate moved to.
-  if (closesInGrace && body.auto && (await wasReplaced(call, attempt.id, body.deviceId))) {
-    return new ApiError('busy', 'Waiting for your other device to hand in.');
+  if (closesUnasked && (await wasReplaced(call, attempt.id, body.deviceId))) {
+    return new ApiError('awaits_other_device', 'Waiting for your other device to hand in.');
   }
   await receiveLogs(
     call,

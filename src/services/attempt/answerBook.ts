@@ -41,6 +41,7 @@ export class AnswerBook {
       result: null,
       offline: false,
       refusal: null,
+      awaitsOtherDevice: false,
       storageFailed: false,
     }));
     this.writes = new WriteBuffer(

@@ -1,14 +1,16 @@
-import { ApiError } from '../../../core/contract';
+import { ApiError, isApiError } from '../../../core/contract';
 import { TransportError, describeFailure } from '../api/failures';
 import type { TimePort } from '../ports';
 import type { AnswerBook } from './answerBook';
 import { retryDelayMs } from './backoff';
 import { Deliveries } from './deliveries';
-import type { EngineDependencies } from './types';
+import type { EngineDependencies, SittingState } from './types';
 
 const SLOW_CALL_MS = 4000;
 /** How long typing gathers before it is sent. */
 export const GATHER_MS = 3000;
+
+const UNHINDERED = { offline: false, refusal: null, awaitsOtherDevice: false };
 
 /** Decides when to send: one call in flight, and never giving up. */
 export class Courier {
@@ -78,13 +80,12 @@ export class Courier {
       await this.book.flush();
       await deliver();
       this.failures = 0;
-      state.setState({ offline: false, refusal: null });
+      state.setState(UNHINDERED);
     } catch (error) {
       this.failures += 1;
       this.book.mayBeStale = true;
       this.dueAt = Infinity;
-      const offline = mayPass(error);
-      state.setState({ offline, refusal: offline ? null : describeFailure(error) });
+      state.setState({ ...UNHINDERED, ...hindranceOf(error) });
     }
     cancelSlowWarning();
     this.sending = false;
@@ -93,6 +94,13 @@ export class Courier {
       this.plan(this.failures > 0 ? retryDelayMs(this.failures, this.time.jitter()) : pause);
     }
   }
+}
+
+function hindranceOf(error: unknown): Partial<SittingState> {
+  if (isApiError(error, 'awaits_other_device')) {
+    return { awaitsOtherDevice: true };
+  }
+  return mayPass(error) ? { offline: true } : { refusal: describeFailure(error) };
 }
 
 function mayPass(error: unknown): boolean {

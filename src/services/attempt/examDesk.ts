@@ -82,7 +82,7 @@ export class ExamDesk {
     const { api, clock, deviceId } = this.dependencies;
     const { result } = await api.call(routes.submit, {
       attemptId,
-      body: { deviceId, auto: true, submittedAt: clock.now() },
+      body: { deviceId, auto: true, otherDeviceGone: true, submittedAt: clock.now() },
     });
     if (!result) {
       throw new ApiError('conflict', 'There is still time left in this test.');

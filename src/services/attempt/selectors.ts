@@ -9,6 +9,10 @@ export function stageOf({ handIn, result }: SittingState): SittingStage {
   return handIn ? 'handing_in' : 'answering';
 }
 
+export function isWaitingForOtherDevice({ awaitsOtherDevice, handIn }: SittingState): boolean {
+  return awaitsOtherDevice && !handIn?.otherDeviceGone;
+}
+
 export function isAnyAnswering(stages: Record<string, SittingStage>): boolean {
   return Object.values(stages).includes('answering');
 }

@@ -100,6 +100,12 @@ export class Sitting {
     this.handIn(false);
   }
 
+  handInWithoutOtherDevice(): void {
+    const { handIn } = this.state.getState();
+    this.book.setHandIn(handIn && { ...handIn, otherDeviceGone: true });
+    this.courier.sendNow();
+  }
+
   reportCamera(on: boolean): void {
     if (on !== this.cameraOn && this.isAnswering) {
       this.cameraOn = on;

@@ -28,6 +28,7 @@ export interface Tally {
 export interface HandIn {
   auto: boolean;
   submittedAt: number;
+  otherDeviceGone?: boolean;
 }
 
 export type SittingStage = 'answering' | 'handing_in' | 'done';
@@ -48,6 +49,8 @@ export interface SittingState {
   offline: boolean;
   /** Why the server will not take the answers, where waiting alone won't help. */
   refusal: string | null;
+  /** Time is up, and the device that the candidate moved to has yet to hand in. */
+  awaitsOtherDevice: boolean;
   /** The latest write to this device failed. It is tried again each second. */
   storageFailed: boolean;
 }

@@ -1,3 +1,4 @@
+import { routes } from '../../../core/contract';
 import { MINUTE_MS } from '../../../core/rules/limits';
 import { mcq, msq, section } from '../../../dev/seed/questions';
 import { physicsMidterm } from '../../../dev/seed/sampleTests';
@@ -36,6 +37,28 @@ export const examTours: Tours = {
     await button(page, 'Submit now').click();
     await page.getByText('Your answers are safe').waitFor();
     await scene('Exam waiting to upload');
+  },
+
+  async 'Exam on a replaced phone'({ page, world, scene }) {
+    await page.clock.install();
+    const test = physicsMidterm(world.clock.now());
+    const { call, attemptId, deviceId } = await sitNewTest(page, world, {
+      ...test,
+      durationMin: 5,
+    });
+    await call(routes.start, { attemptId, body: { deviceId } });
+
+    await skipTime(page, world, 10 * MINUTE_MS);
+    await page.getByRole('heading', { name: 'Waiting for your other device' }).waitFor();
+    await scene('Exam waiting for the other device');
+    await button(page, 'Back to My Tests').click();
+    await scene('My Tests waiting for the other device');
+
+    await page.getByText('Waiting for your other device to hand in').click();
+    await button(page, 'Hand in from this device').click();
+    await scene('Exam giving up the other device');
+    await button(page, 'Hand in here').click();
+    await page.getByRole('heading', { name: 'Results' }).waitFor();
   },
 
   async 'Sectional exam'({ page, world, scene }) {

@@ -8,12 +8,13 @@ import { Button } from '../../../components/atoms/Button';
 import { Card } from '../../../components/atoms/Card';
 import { ListRow } from '../../../components/molecules/ListRow';
 import { useStack } from '../../../navigation/stack';
-import { stageOf } from '../../../services/attempt/selectors';
+import { isWaitingForOtherDevice, stageOf } from '../../../services/attempt/selectors';
 import type { Sitting } from '../../../services/attempt/sitting';
 
 export function SittingCard({ sitting }: { sitting: Sitting }): ReactElement {
   const stack = useStack();
   const { attemptId, paper, schedule } = sitting;
+  const waitsForOtherDevice = useStore(sitting.state, isWaitingForOtherDevice);
   const open = (): void => stack.navigate('Exam', { attemptId });
 
   return useStore(sitting.state, stageOf) === 'answering' ? (
@@ -34,7 +35,11 @@ export function SittingCard({ sitting }: { sitting: Sitting }): ReactElement {
         icon={CloudUpload}
         tone="warning"
         title={paper.title}
-        subtitle="Finished. Your answers are on this device, waiting to be sent."
+        subtitle={
+          waitsForOtherDevice
+            ? 'Finished. Waiting for your other device to hand in.'
+            : 'Finished. Your answers are on this device, waiting to be sent.'
+        }
       />
     </Card>
   );
