@@ -59,7 +59,7 @@ test('a forgotten password is reset by mail, after a mistyped address', async ({
 
   await button(page, 'Settings').click();
   await signOut(page);
-  expect(await world.db.selectFrom('sessions').selectAll().execute()).toEqual([]);
+  await expect.poll(() => world.db.selectFrom('sessions').selectAll().execute()).toEqual([]);
   await signIn(page, email, newPassword);
   await expect(button(page, 'Settings')).toBeVisible();
 });
@@ -105,7 +105,7 @@ test(
     await button(page, 'Settings').click();
     await expect(chosenTheme(page)).toHaveText('Dark');
 
-    await page.evaluate(() => localStorage.clear());
+    await page.addInitScript(() => localStorage.clear());
     await page.reload();
     await updateUser(world.context(), user, { themePref: 'light' });
     await signIn(page, user.email);

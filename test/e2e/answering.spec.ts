@@ -152,8 +152,9 @@ test('a long paper’s palette reaches the last question, and opens there again'
   await button(page, /^Question 9,/).hover();
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
-    await button(page, /^Question 300,/).click({ timeout: 1000 });
+    await expect(button(page, /^Question 300,/)).toBeInViewport({ timeout: 1000 });
   }).toPass();
+  await button(page, /^Question 300,/).click();
 
   await button(page, /All questions$/).click();
 

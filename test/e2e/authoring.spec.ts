@@ -108,6 +108,7 @@ test('a half-written question outlives a restart and an expired session', async 
   await field(page, 'Marks').fill('2,5');
 
   await page.reload();
+  await page.waitForLoadState('networkidle');
   await button(page, /Resit/).click();
   await world.db.deleteFrom('sessions').execute();
   await button(page, 'Save draft').click();

@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { FAKE_CAMERA_ARGS } from './support/camera';
 import { chromiumLaunchOptions } from './support/chromium';
 
@@ -7,7 +8,8 @@ export default defineConfig({
   globalSetup: './support/buildApp.ts',
   outputDir: '../../test-results',
   fullyParallel: true,
-  workers: '75%',
+  // A percentage would go by the host's cores, not by those that a container may use.
+  workers: Math.ceil(availableParallelism() * 0.75),
   forbidOnly: true,
   timeout: 90_000,
   expect: { timeout: 15_000 },

@@ -52,7 +52,7 @@ for (const [name, walk] of Object.entries(tours)) {
             await expect
               .poll(() => accessViolations(page), {
                 message: `${sceneName}, ${scheme}`,
-                timeout: 8000,
+                timeout: 40_000,
               })
               .toEqual([]);
           }

@@ -144,13 +144,17 @@ test('ranks agree with counting heads after a whole class is graded again at onc
   await seedFinishedClass(world.context(), testId, []);
   const stored = world.db.selectFrom('results').selectAll().where('testId', '=', testId);
 
-  const meanwhile = await Promise.all(
-    (await stored.execute()).flatMap(({ attemptId, writtenAnswers }, seat) =>
-      Object.entries(writtenAnswers).map(([questionId, id]) =>
-        gradeEssay(attemptId, { id, questionId }, (seat % 33) / 4),
-      ),
-    ),
+  const gradings = (await stored.execute()).flatMap(({ attemptId, writtenAnswers }, seat) =>
+    Object.entries(writtenAnswers).map(([questionId, id]) => ({ attemptId, id, questionId, seat })),
   );
+  const meanwhile = [];
+  // In waves that fill the pool: a longer queue for a connection can time out on a busy machine.
+  while (gradings.length > 0) {
+    const wave = gradings
+      .splice(0, 20)
+      .map(({ attemptId, seat, ...essay }) => gradeEssay(attemptId, essay, (seat % 33) / 4));
+    meanwhile.push(...(await Promise.all(wave)));
+  }
   expect(new Set(meanwhile.map(({ rankOf }) => rankOf))).toEqual(new Set([200]));
 
   const results = await stored.execute();
