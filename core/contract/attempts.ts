@@ -144,7 +144,11 @@ export const attemptRoutes = {
     access: ['candidate'],
     size: 'paper',
     body: handInSchema,
-    /** No result means that time remains and the attempt carries on. */
-    reply: z.object({ receipts: z.array(receiptSchema), result: resultSchema.nullable() }),
+    reply: z.object({
+      receipts: z.array(receiptSchema),
+      /** None while time remains, or while the device that was used last is awaited. */
+      result: resultSchema.nullable(),
+      awaitsOtherDevice: z.boolean().optional(),
+    }),
   },
 } as const satisfies Record<string, Route>;

@@ -13,7 +13,6 @@ const STATUS_BY_CODE = {
   time_over: 409,
   already_submitted: 409,
   not_handed_in: 409,
-  awaits_other_device: 409,
   photo_required: 409,
   edited_elsewhere: 409,
   test_locked: 409,
@@ -33,8 +32,6 @@ const STATUS_BY_CODE = {
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_CODE;
-
-const PASSING_CODES: ErrorCode[] = ['unauthenticated', 'rate_limited', 'awaits_other_device'];
 
 /** Refusals that go out unencrypted, because the request was never opened. */
 export const PLAIN_STATUS_BY_CODE = {
@@ -73,7 +70,7 @@ export class ApiError extends Error {
 
   /** Whether the same request may yet succeed, so that this is not its outcome. */
   get isPassing(): boolean {
-    return this.status >= 500 || PASSING_CODES.includes(this.code);
+    return this.status >= 500 || this.code === 'rate_limited' || this.code === 'unauthenticated';
   }
 
   toJson(): ErrorJson {

@@ -1,4 +1,3 @@
-import { ApiError } from '../../../core/contract';
 import type { ReplyOf, routes } from '../../../core/contract';
 import { EARLY_AUTO_SUBMIT_MS, GRACE_MS } from '../../../core/rules/limits';
 import { readResult } from '../results/reading';
@@ -22,7 +21,7 @@ interface HandIn {
 
 export async function submitAttempt(
   call: Call<typeof routes.submit>,
-): Promise<ReplyOf<typeof routes.submit> | ApiError> {
+): Promise<ReplyOf<typeof routes.submit>> {
   const { admissions, body, now } = call;
   const attempt = await lockAttempt(call, call.params.attemptId);
   const timeLeft = attempt.handedInAt ? 0 : timesOf(attempt).endsAt - now;
@@ -33,16 +32,16 @@ export async function submitAttempt(
   const receipts = await receiveRevisions(call, attempt, body);
 
   const carriesOn = body.auto && timeLeft > EARLY_AUTO_SUBMIT_MS;
-  const closesNow = !carriesOn && !attempt.handedInAt;
-  const closesUnasked = closesNow && body.auto && !body.otherDeviceGone;
+  const wouldClose = !carriesOn && !attempt.handedInAt;
   // The phone reports a slow clock too, but only if it is still running when the reply comes.
-  if (closesNow && timeLeft > -GRACE_MS && now - call.sentAt > LONGEST_TRANSIT_MS) {
+  if (wouldClose && timeLeft > -GRACE_MS && now - call.sentAt > LONGEST_TRANSIT_MS) {
     await raiseFlag(call, attempt.id, 'clock_jump');
   }
   // A phone left running must not close the door on the one that the candidate moved to.
-  if (closesUnasked && (await wasReplaced(call, attempt.id, body.deviceId))) {
-    return new ApiError('awaits_other_device', 'Waiting for your other device to hand in.');
-  }
+  const unasked = body.auto && !body.otherDeviceGone;
+  const awaitsOtherDevice =
+    wouldClose && unasked && (await wasReplaced(call, attempt.id, body.deviceId));
+  const closesNow = wouldClose && !awaitsOtherDevice;
   await receiveLogs(
     call,
     attempt.id,
@@ -51,6 +50,9 @@ export async function submitAttempt(
   if (carriesOn) {
     await raiseFlag(call, attempt.id, 'clock_jump');
     return { receipts, result: null };
+  }
+  if (awaitsOtherDevice) {
+    return { receipts, result: null, awaitsOtherDevice };
   }
   return { receipts, result: await readResult(call, await handIn(call, attempt, body)) };
 }

@@ -1,16 +1,16 @@
-import { ApiError, isApiError } from '../../../core/contract';
+import { ApiError } from '../../../core/contract';
 import { TransportError, describeFailure } from '../api/failures';
 import type { TimePort } from '../ports';
 import type { AnswerBook } from './answerBook';
 import { retryDelayMs } from './backoff';
 import { Deliveries } from './deliveries';
+import { isWaitingForOtherDevice } from './selectors';
 import type { EngineDependencies, SittingState } from './types';
 
 const SLOW_CALL_MS = 4000;
+const OTHER_DEVICE_POLL_MS = 10_000;
 /** How long typing gathers before it is sent. */
 export const GATHER_MS = 3000;
-
-const UNHINDERED = { offline: false, refusal: null, awaitsOtherDevice: false };
 
 /** Decides when to send: one call in flight, and never giving up. */
 export class Courier {
@@ -72,7 +72,7 @@ export class Courier {
     this.sending = true;
     const cancelSlowWarning = this.time.after(SLOW_CALL_MS, () => {
       // A slow log must not count: coming back online is logged in its turn.
-      if (state.getState().handIn || state.getState().tally.unsent > 0) {
+      if (isAnythingUrgent(state.getState())) {
         state.setState({ offline: true });
       }
     });
@@ -80,27 +80,32 @@ export class Courier {
       await this.book.flush();
       await deliver();
       this.failures = 0;
-      state.setState(UNHINDERED);
+      state.setState({ offline: false, refusal: null });
     } catch (error) {
       this.failures += 1;
       this.book.mayBeStale = true;
       this.dueAt = Infinity;
-      state.setState({ ...UNHINDERED, ...hindranceOf(error) });
+      const offline = mayPass(error);
+      state.setState({ offline, refusal: offline ? null : describeFailure(error) });
     }
     cancelSlowWarning();
     this.sending = false;
     if (this.deliveries.next()) {
-      const pause = state.getState().handIn ? 0 : GATHER_MS;
+      const pause = pauseBetweenCalls(state.getState());
       this.plan(this.failures > 0 ? retryDelayMs(this.failures, this.time.jitter()) : pause);
     }
   }
 }
 
-function hindranceOf(error: unknown): Partial<SittingState> {
-  if (isApiError(error, 'awaits_other_device')) {
-    return { awaitsOtherDevice: true };
+function isAnythingUrgent(state: SittingState): boolean {
+  return state.handIn ? !isWaitingForOtherDevice(state) : state.tally.unsent > 0;
+}
+
+function pauseBetweenCalls(state: SittingState): number {
+  if (isWaitingForOtherDevice(state)) {
+    return OTHER_DEVICE_POLL_MS;
   }
-  return mayPass(error) ? { offline: true } : { refusal: describeFailure(error) };
+  return state.handIn ? 0 : GATHER_MS;
 }
 
 function mayPass(error: unknown): boolean {

@@ -68,12 +68,16 @@ export class Deliveries {
   private async handIn(handIn: HandIn, responses: Revision[], logs: LogEntry[]): Promise<void> {
     const { api, clock, deviceId } = this.dependencies;
     const body = { ...handIn, deviceId, responses, logs, timeSpentSec: this.book.timeSpentSec() };
-    const { receipts, result } = await api.call(routes.submit, {
+    const { receipts, result, awaitsOtherDevice } = await api.call(routes.submit, {
       attemptId: this.book.attempt.attemptId,
       body,
     });
     this.book.acknowledge(receipts);
     this.book.forgetLogs(logs);
+    if (awaitsOtherDevice) {
+      this.book.state.setState({ awaitsOtherDevice });
+      return;
+    }
     if (!result) {
       // This device's clock ran ahead, and the reply has just put it right.
       this.book.setHandIn(null);

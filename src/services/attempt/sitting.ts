@@ -102,6 +102,7 @@ export class Sitting {
 
   handInWithoutOtherDevice(): void {
     const { handIn } = this.state.getState();
+    this.book.log('submit');
     this.book.setHandIn(handIn && { ...handIn, otherDeviceGone: true });
     this.courier.sendNow();
   }

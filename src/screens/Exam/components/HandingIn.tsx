@@ -38,7 +38,7 @@ function Standing({ sitting }: SittingProps): ReactElement {
         icon={Smartphone}
         tone="info"
         title="Waiting for your other device"
-        message={`${ending} Connect the device you used last and open Quillseal there, so that all your answers count. Your result will follow.`}
+        message={`${ending} Connect the device you used last and open Quillseal there, so that all your answers count. If it is gone or has nothing to send, hand in here.`}
       >
         <View style={styles.choices}>
           <Button label="Back to My Tests" onPress={stack.popToTop} />
