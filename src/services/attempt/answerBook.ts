@@ -137,6 +137,15 @@ export class AnswerBook {
     this.setLogs([...this.logs, { id: newId(), at: clock.now(), event }]);
   }
 
+  /** Returns whether the clock had jumped. */
+  logAnyClockJump(): boolean {
+    const jumped = this.dependencies.clock.takeJump();
+    if (jumped) {
+      this.log('clock_jump');
+    }
+    return jumped;
+  }
+
   forgetLogs(sent: LogEntry[]): void {
     this.setLogs(this.logs.filter(entry => !sent.includes(entry)));
   }

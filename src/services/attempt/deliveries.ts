@@ -11,7 +11,7 @@ const BATCH_BYTES = 128 * 1024;
 /** What an answer book owes the server, one call at a time. */
 export class Deliveries {
   constructor(
-    private readonly dependencies: Pick<EngineDependencies, 'api' | 'clock' | 'deviceId'>,
+    private readonly dependencies: Pick<EngineDependencies, 'api' | 'deviceId'>,
     private readonly book: AnswerBook,
   ) {}
 
@@ -66,7 +66,7 @@ export class Deliveries {
   }
 
   private async handIn(handIn: HandIn, responses: Revision[], logs: LogEntry[]): Promise<void> {
-    const { api, clock, deviceId } = this.dependencies;
+    const { api, deviceId } = this.dependencies;
     const body = { ...handIn, deviceId, responses, logs, timeSpentSec: this.book.timeSpentSec() };
     const { receipts, result, awaitsOtherDevice } = await api.call(routes.submit, {
       attemptId: this.book.attempt.attemptId,
@@ -84,8 +84,7 @@ export class Deliveries {
       return;
     }
     // This reply can be the first to show that the clock was wrong.
-    if (clock.takeJump()) {
-      this.book.log('clock_jump');
+    if (this.book.logAnyClockJump()) {
       await this.saveLogs(this.book.unsentLogs.slice(-1));
     }
     await this.book.close(result);

@@ -165,8 +165,7 @@ export class Sitting {
     }
     if (this.isAnswering) {
       this.countTime();
-      if (clock.takeJump()) {
-        this.book.log('clock_jump');
+      if (this.book.logAnyClockJump()) {
         this.courier.sendWithin(GATHER_MS);
       }
       this.followSchedule(now);
