@@ -1,4 +1,5 @@
 import { routes } from '../../../core/contract';
+import { MINUTE_MS } from '../../../core/rules/limits';
 import { insertAssignment } from '../../../dev/seed/records';
 import { aptitudeSprint, calculusQuiz, organicChemistry } from '../../../dev/seed/sampleTests';
 import { revisionOf, rightAnswer, sampleExam } from '../../support/sampleExam';
@@ -40,6 +41,16 @@ export const myTestsTours: Tours = {
     await page.reload();
     await button(page, 'Try again').waitFor();
     await scene('My Tests offline');
+  },
+
+  async 'My Tests after a phone has died'({ page, world, scene }) {
+    const testId = await world.addTest({ sections: sampleExam().sections });
+    const { user, call, attemptId, deviceId } = await world.enrol(testId);
+    await call(routes.start, { attemptId, body: { deviceId } });
+    world.clock.advance(40 * MINUTE_MS);
+    await openAs(page, world, user);
+    await button(page, 'Hand in from this device').waitFor();
+    await scene('My Tests not handed in');
   },
 
   async 'My Tests of a new account'({ page, world, scene }) {
