@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { isApiError } from '../../core/contract';
 import { MINUTE_MS } from '../../core/rules/limits';
 import { section } from '../../dev/seed/questions';
 import { closeAbandonedAttempts } from '../../server/src/attempts/abandoned';
@@ -84,6 +85,19 @@ export async function soakOneExam(room: ExamRoom, seed: string) {
 
   let started = false;
   let finished = false;
+
+  /** If time runs out before the paper has arrived, My Tests offers to hand in without it. */
+  async function startOrHandIn() {
+    try {
+      await phone.desk.start(attemptId);
+    } catch (error) {
+      if (isApiError(error, 'time_over')) {
+        await phone.desk.handInWithoutCopy(attemptId);
+      }
+      finished = isApiError(error, 'already_submitted');
+    }
+  }
+
   for (let step = 0; step < MOST_STEPS && !finished; step++) {
     const sitting =
       phone.isRunning && phone.services.sessions.current && phone.desk.sitting(attemptId);
@@ -93,7 +107,7 @@ export async function soakOneExam(room: ExamRoom, seed: string) {
     } else if (!phone.services.sessions.current) {
       await untilDoneOrDead(room.signIn(phone, user));
     } else if (!started) {
-      await untilDoneOrDead(phone.desk.start(attemptId));
+      await untilDoneOrDead(startOrHandIn());
     } else if (!sitting || sitting.state.getState().result) {
       finished = true;
     } else if (!sitting.state.getState().handIn) {
